@@ -1,0 +1,30 @@
+from typing import Any
+
+from rest_framework import serializers
+
+MAX_QUERY_LENGTH = 200
+
+
+class IdentifySerializer(serializers.Serializer[Any]):
+    photo = serializers.FileField(required=False)
+    query = serializers.CharField(required=False, max_length=MAX_QUERY_LENGTH)
+
+
+class MatchSerializer(serializers.Serializer[Any]):
+    distillery = serializers.CharField()
+    expression = serializers.CharField(allow_blank=True)
+    ageYears = serializers.IntegerField(source="age_years", allow_null=True)
+    bottling = serializers.CharField(allow_null=True)
+    region = serializers.CharField(allow_null=True)
+    cask = serializers.CharField(allow_null=True)
+    abv = serializers.FloatField(allow_null=True)
+    bottler = serializers.CharField(allow_null=True)
+    vintage = serializers.IntegerField(allow_null=True)
+    volumeMl = serializers.IntegerField(source="volume_ml", allow_null=True)
+    catalogId = serializers.CharField(source="catalog_id", allow_null=True)
+    confidence = serializers.FloatField(min_value=0, max_value=1)
+    matchedDetails = serializers.ListField(source="matched_details", child=serializers.CharField())
+
+
+class IdentifyResultSerializer(serializers.Serializer[Any]):
+    matches = MatchSerializer(many=True)

@@ -1,0 +1,250 @@
+openapi: 3.0.3
+info:
+  title: Dramworth API
+  version: 1.0.0
+  description: Identifies a whisky bottle and returns its market prices.
+paths:
+  /identify:
+    post:
+      operationId: identifyBottle
+      tags:
+      - identify
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/IdentifyRequest'
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IdentifyResult'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+  /valuation:
+    get:
+      operationId: getValuation
+      parameters:
+      - in: query
+        name: catalogId
+        schema:
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: currency
+        schema:
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - valuation
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Valuation'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+components:
+  schemas:
+    Error:
+      type: object
+      properties:
+        code:
+          type: string
+        detail:
+          type: string
+      required:
+      - code
+      - detail
+    ExchangeRates:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+        unitsPerEuro:
+          type: object
+          additionalProperties:
+            type: number
+            format: double
+      required:
+      - date
+      - unitsPerEuro
+    IdentifyRequest:
+      type: object
+      properties:
+        photo:
+          type: string
+          format: binary
+        query:
+          type: string
+          minLength: 1
+          maxLength: 200
+    IdentifyResult:
+      type: object
+      properties:
+        matches:
+          type: array
+          items:
+            $ref: '#/components/schemas/Match'
+      required:
+      - matches
+    Match:
+      type: object
+      properties:
+        distillery:
+          type: string
+        expression:
+          type: string
+        ageYears:
+          type: integer
+          nullable: true
+        bottling:
+          type: string
+          nullable: true
+        region:
+          type: string
+          nullable: true
+        cask:
+          type: string
+          nullable: true
+        abv:
+          type: number
+          format: double
+          nullable: true
+        bottler:
+          type: string
+          nullable: true
+        vintage:
+          type: integer
+          nullable: true
+        volumeMl:
+          type: integer
+          nullable: true
+        catalogId:
+          type: string
+          nullable: true
+        confidence:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        matchedDetails:
+          type: array
+          items:
+            type: string
+      required:
+      - abv
+      - ageYears
+      - bottler
+      - bottling
+      - cask
+      - catalogId
+      - confidence
+      - distillery
+      - expression
+      - matchedDetails
+      - region
+      - vintage
+      - volumeMl
+    PricePoint:
+      type: object
+      properties:
+        month:
+          type: string
+          description: YYYY-MM
+        median:
+          type: integer
+        count:
+          type: integer
+      required:
+      - count
+      - median
+      - month
+    RetailSource:
+      type: object
+      properties:
+        name:
+          type: string
+        market:
+          type: string
+        date:
+          type: string
+          format: date
+        includesTax:
+          type: boolean
+      required:
+      - date
+      - includesTax
+      - market
+      - name
+    Sale:
+      type: object
+      properties:
+        soldAt:
+          type: string
+          format: date
+        hammer:
+          type: integer
+        auctionHouse:
+          type: string
+        url:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - auctionHouse
+      - hammer
+      - soldAt
+      - url
+    Valuation:
+      type: object
+      properties:
+        sales:
+          type: array
+          items:
+            $ref: '#/components/schemas/Sale'
+        retail:
+          type: integer
+          nullable: true
+        retailSource:
+          allOf:
+          - $ref: '#/components/schemas/RetailSource'
+          nullable: true
+        listingsUrl:
+          type: string
+          format: uri
+          nullable: true
+        history:
+          type: array
+          items:
+            $ref: '#/components/schemas/PricePoint'
+        currency:
+          type: string
+        volumeMl:
+          type: integer
+        exchangeRates:
+          $ref: '#/components/schemas/ExchangeRates'
+      required:
+      - currency
+      - exchangeRates
+      - history
+      - listingsUrl
+      - retail
+      - retailSource
+      - sales
+      - volumeMl
