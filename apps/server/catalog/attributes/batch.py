@@ -1,0 +1,25 @@
+"""The batch: "Batch #38", "Batch No. 006", "Batch A120"."""
+
+import re
+
+from catalog.attributes.working_text import WorkingText
+
+_BATCH_PATTERN = re.compile(
+    r"(?P<small>small[ -]*)?batch[\s:]*(?P<marker>(?:n[o°]|nr|number)\b[.:]?\s*#?|no(?=\d)|#)?\s*"
+    r"(?P<code>[a-z]{0,3}\d{1,6}[a-z]?(?:[-./]\d{1,4}[a-z]?)*)(?![a-z\d])"
+)
+_YEAR_PATTERN = re.compile(r"(?:19|20)\d\d")
+
+
+def extract_batch(text: WorkingText) -> str | None:
+    """Return the batch code in upper case without leading zeros."""
+    if "batch" not in text.folded:
+        return None
+    for match in _BATCH_PATTERN.finditer(text.folded):
+        # In "Small Batch 2018" and "Small Batch 1792" the number is no batch.
+        if not match["marker"] and (match["small"] or _YEAR_PATTERN.fullmatch(match["code"])):
+            continue
+        start = match.start("marker") if match["small"] else match.start()
+        text.consume_span(start, match.end(), "batch")
+        return match["code"].lstrip("0").upper() or "0"
+    return None
