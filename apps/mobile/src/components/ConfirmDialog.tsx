@@ -1,0 +1,66 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { Dialog, Portal } from "react-native-paper";
+
+import { useLocalizer } from "@/hooks/use-localizer";
+
+import { Button } from "./Button";
+import { Text } from "./Text";
+
+type ConfirmDialogProps = {
+  isVisible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+};
+
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps) {
+  const { t } = useLocalizer();
+  if (!isVisible) return null;
+  return (
+    <Portal>
+      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+        <ScrollView role="alertdialog" aria-label={title} contentContainerStyle={styles.content}>
+          <Text variant="heading" role="heading">
+            {title}
+          </Text>
+          <Text color="onSurfaceVariant">{message}</Text>
+          <View style={styles.actions}>
+            <Button variant="text" label={cancelLabel ?? t("common.cancel")} onPress={onCancel} />
+            <Button
+              variant={isDestructive ? "destructive" : "filled"}
+              label={confirmLabel}
+              onPress={onConfirm}
+              style={styles.confirmButton}
+            />
+          </View>
+        </ScrollView>
+      </Dialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { maxHeight: "85%" },
+  content: { gap: 12, paddingHorizontal: 24, paddingBottom: 20 },
+  actions: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    gap: 8,
+    marginTop: 8,
+  },
+  confirmButton: { flexShrink: 1 },
+});

@@ -1,0 +1,61 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+type ListRowProps = {
+  title: string;
+  subtitle?: string;
+  value?: string;
+  leading?: ReactNode;
+  /** Defaults to a chevron when the row has `onPress`; null shows nothing. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  isDisabled?: boolean;
+};
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  leading,
+  onPress,
+  trailing = onPress && <Icon name="chevron-right" size={22} />,
+  isDisabled,
+}: ListRowProps) {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.titles}>
+        <Text variant={subtitle ? "strong" : "body"}>{title}</Text>
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+      </View>
+      {value ? (
+        <Text variant="secondary" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.row, isDisabled && styles.disabled]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 52, flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 8 },
+  titles: { flex: 1 },
+  value: { maxWidth: "45%" },
+  disabled: { opacity: 0.38 },
+});

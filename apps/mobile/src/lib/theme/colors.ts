@@ -1,0 +1,71 @@
+export const LIGHT_PALETTE = {
+  primary: "#8A4712",
+  onPrimary: "#FFFFFF",
+  primaryContainer: "#F8E8D3",
+  onPrimaryContainer: "#4A2404",
+  background: "#FAF6F0",
+  surface: "#FFFFFF",
+  surfaceVariant: "#F3ECE2",
+  onSurface: "#211A14",
+  onSurfaceVariant: "#65574A",
+  outline: "#8C7B6B",
+  outlineVariant: "#E6DACB",
+  inverseSurface: "#2F2720",
+  inverseOnSurface: "#F1E8DD",
+  inversePrimary: "#F0B667",
+  chartLine: "#C47F22",
+  success: "#25683F",
+  successContainer: "#E0F1E5",
+  warning: "#7A5200",
+  warningContainer: "#FCEFCF",
+  error: "#B3261E",
+  onError: "#FFFFFF",
+  errorContainer: "#FBE3DF",
+  onErrorContainer: "#7A1710",
+  summaryStart: "#2A1A0E",
+  summaryEnd: "#5C3513",
+  onSummary: "#FFF3E0",
+  onSummaryVariant: "#D9BE98",
+  /** Highlights on the summary card, the camera preview and other always-dark surfaces. */
+  amber: "#F0B667",
+};
+
+export type Palette = typeof LIGHT_PALETTE;
+
+export const DARK_PALETTE: Palette = {
+  ...LIGHT_PALETTE,
+  primary: "#F0B667",
+  onPrimary: "#3D1F00",
+  primaryContainer: "#4B2F12",
+  onPrimaryContainer: "#FBE3C2",
+  background: "#16120F",
+  surface: "#221C17",
+  surfaceVariant: "#2F2720",
+  onSurface: "#F1E8DD",
+  onSurfaceVariant: "#C2B2A1",
+  outline: "#95846F",
+  outlineVariant: "#3D3329",
+  inverseSurface: "#F1E8DD",
+  inverseOnSurface: "#211A14",
+  inversePrimary: "#8A4712",
+  chartLine: "#E9A94F",
+  success: "#8FD6A6",
+  successContainer: "#1C3526",
+  warning: "#F2CD7A",
+  warningContainer: "#3D3010",
+  error: "#FFB4AB",
+  onError: "#3B0906",
+  errorContainer: "#4A1D19",
+  onErrorContainer: "#FFDAD5",
+  summaryStart: "#33210F",
+};
+
+export const TONE_COLORS = {
+  neutral: { background: "surfaceVariant", content: "onSurfaceVariant" },
+  accent: { background: "primaryContainer", content: "onPrimaryContainer" },
+  success: { background: "successContainer", content: "success" },
+  warning: { background: "warningContainer", content: "warning" },
+  error: { background: "errorContainer", content: "onErrorContainer" },
+} as const;
+
+export type Tone = keyof typeof TONE_COLORS;

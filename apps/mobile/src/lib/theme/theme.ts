@@ -1,0 +1,50 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme } from "react-native-paper";
+
+import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "./colors";
+import { createTypography } from "./typography";
+
+export const SCREEN_MARGIN = 16;
+export const CARD_RADIUS = 16;
+export const MIN_TOUCH_SIZE = 44;
+
+/** Fills every remaining Paper color from the palette, so that its default purple never shows. */
+function createColors(palette: Palette) {
+  return {
+    ...palette,
+    secondary: palette.primary,
+    onSecondary: palette.onPrimary,
+    secondaryContainer: palette.primaryContainer,
+    onSecondaryContainer: palette.onPrimaryContainer,
+    tertiary: palette.primary,
+    onTertiary: palette.onPrimary,
+    tertiaryContainer: palette.primaryContainer,
+    onTertiaryContainer: palette.onPrimaryContainer,
+    onBackground: palette.onSurface,
+    surfaceDisabled: `${palette.onSurface}1F`,
+    onSurfaceDisabled: `${palette.onSurface}61`,
+    backdrop: "#0D090680",
+    shadow: "#000000",
+    scrim: "#000000",
+    elevation: {
+      level0: "transparent",
+      level1: palette.surface,
+      level2: palette.surface,
+      level3: palette.surface,
+      level4: palette.surface,
+      level5: palette.surface,
+    },
+  };
+}
+
+export function createTheme(isDark: boolean, usesSystemFont: boolean) {
+  const typography = createTypography(usesSystemFont);
+  return {
+    ...(isDark ? MD3DarkTheme : MD3LightTheme),
+    colors: createColors(isDark ? DARK_PALETTE : LIGHT_PALETTE),
+    fonts: configureFonts({ config: { fontFamily: typography.body.fontFamily, letterSpacing: 0 } }),
+    typography,
+  };
+}
+
+export type AppTheme = ReturnType<typeof createTheme>;
+export type ColorName = keyof Palette | "onSurfaceDisabled";

@@ -1,0 +1,3 @@
+export type AdSlot = object;
+
+export const emptyAdSlot: AdSlot = {};

@@ -1,0 +1,3 @@
+export type BackupFiles = object;
+
+export const phoneBackupFiles: BackupFiles = {};

@@ -1,0 +1,35 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getLocales } from "expo-localization";
+
+import { emptyAdSlot } from "./ad-slot";
+import { phoneBackupFiles } from "./backup-files";
+import { unavailableBilling } from "./billing";
+import { createPhoneConnectivity } from "./connectivity";
+import { phoneDocumentSharing } from "./document-sharing";
+import { createIdentifyClient } from "./identify-client";
+import { phoneLayoutDirection } from "./layout-direction";
+import { phoneLinks } from "./links";
+import { phonePhotoStore } from "./photo-store";
+import { phoneScanImages } from "./scan-images";
+import { phoneSecureStorage } from "./secure-storage";
+import type { Services } from "./services";
+import { createValuationClient } from "./valuation-client";
+
+export function createPhoneServices(apiUrl: string): Services {
+  return {
+    adSlot: emptyAdSlot,
+    backupFiles: phoneBackupFiles,
+    billing: unavailableBilling,
+    connectivity: createPhoneConnectivity(),
+    deviceLocales: getLocales(),
+    documentSharing: phoneDocumentSharing,
+    identifyClient: createIdentifyClient(apiUrl),
+    layoutDirection: phoneLayoutDirection,
+    links: phoneLinks,
+    photoStore: phonePhotoStore,
+    scanImages: phoneScanImages,
+    secureStorage: phoneSecureStorage,
+    storage: AsyncStorage,
+    valuationClient: createValuationClient(apiUrl),
+  };
+}

@@ -1,0 +1,3 @@
+export type DocumentSharing = object;
+
+export const phoneDocumentSharing: DocumentSharing = {};

@@ -1,0 +1,5 @@
+export type IdentifyClient = object;
+
+export function createIdentifyClient(apiUrl: string): IdentifyClient {
+  return {};
+}

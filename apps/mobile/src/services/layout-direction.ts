@@ -1,0 +1,3 @@
+export type LayoutDirection = object;
+
+export const phoneLayoutDirection: LayoutDirection = {};

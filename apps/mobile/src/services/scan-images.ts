@@ -1,0 +1,3 @@
+export type ScanImages = object;
+
+export const phoneScanImages: ScanImages = {};

@@ -1,0 +1,33 @@
+import type { DeviceLocale } from "@/lib/i18n/languages";
+
+import type { AdSlot } from "./ad-slot";
+import type { BackupFiles } from "./backup-files";
+import type { Billing } from "./billing";
+import type { Connectivity } from "./connectivity";
+import type { DocumentSharing } from "./document-sharing";
+import type { IdentifyClient } from "./identify-client";
+import type { KeyValueStorage } from "./key-value-storage";
+import type { LayoutDirection } from "./layout-direction";
+import type { Links } from "./links";
+import type { PhotoStore } from "./photo-store";
+import type { ScanImages } from "./scan-images";
+import type { SecureStorage } from "./secure-storage";
+import type { ValuationClient } from "./valuation-client";
+
+/** Everything outside the app's own code. Each entry point passes its implementations to `App`. */
+export type Services = {
+  adSlot: AdSlot;
+  backupFiles: BackupFiles;
+  billing: Billing;
+  connectivity: Connectivity;
+  deviceLocales: DeviceLocale[];
+  documentSharing: DocumentSharing;
+  identifyClient: IdentifyClient;
+  layoutDirection: LayoutDirection;
+  links: Links;
+  photoStore: PhotoStore;
+  scanImages: ScanImages;
+  secureStorage: SecureStorage;
+  storage: KeyValueStorage;
+  valuationClient: ValuationClient;
+};
