@@ -1,3 +1,12 @@
-export type AdSlot = object;
+import type { ComponentType } from "react";
 
-export const emptyAdSlot: AdSlot = {};
+/** `isPersonalized` is true only after the user has consented. */
+export type AdBannerProps = { isPersonalized: boolean };
+
+export type AdSlot = {
+  /** Without an ad provider the app reserves no space and asks for no consent. */
+  hasProvider: boolean;
+  Banner: ComponentType<AdBannerProps>;
+};
+
+export const emptyAdSlot: AdSlot = { hasProvider: false, Banner: () => null };

@@ -1,3 +1,46 @@
-export type DocumentSharing = object;
+import { Directory, File, Paths } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
 
-export const phoneDocumentSharing: DocumentSharing = {};
+/** `uti` is the type identifier that iOS uses instead of `mimeType`. */
+export type FileType = { mimeType: string; uti: string };
+
+/** Both functions resolve when the share sheet closes, whether or not the user shared. */
+export type DocumentSharing = {
+  shareFile: (fileName: string, content: string | Uint8Array, type: FileType) => Promise<void>;
+  sharePdf: (fileName: string, html: string) => Promise<void>;
+};
+
+const PDF_TYPE: FileType = { mimeType: "application/pdf", uti: "com.adobe.pdf" };
+// A4 in points. iOS takes the margins from here, and Android from the document's @page rule.
+const PDF_PAGE = { width: 595, height: 842, margins: { top: 40, right: 36, bottom: 40, left: 36 } };
+
+/**
+ * On Android the receiving app can read a file after the share sheet has closed, so each shared
+ * file stays in the cache until the next one replaces it.
+ */
+function prepareSharedFile(fileName: string): File {
+  const directory = new Directory(Paths.cache, "shared");
+  if (directory.exists) directory.delete();
+  directory.create();
+  return new File(directory, fileName);
+}
+
+function openShareSheet(file: File, { mimeType, uti }: FileType): Promise<void> {
+  return shareAsync(file.uri, { mimeType, UTI: uti });
+}
+
+export const phoneDocumentSharing: DocumentSharing = {
+  shareFile: async (fileName, content, type) => {
+    const file = prepareSharedFile(fileName);
+    file.create();
+    await file.write(content);
+    await openShareSheet(file, type);
+  },
+  sharePdf: async (fileName, html) => {
+    const file = prepareSharedFile(fileName);
+    const { uri } = await printToFileAsync({ html, ...PDF_PAGE });
+    await new File(uri).move(file);
+    await openShareSheet(file, PDF_TYPE);
+  },
+};
