@@ -1,0 +1,42 @@
+from dataclasses import dataclass
+
+
+@dataclass(frozen=True, slots=True)
+class BrandEntry:
+    name: str
+    aliases: tuple[str, ...] = ()
+    parent_name: str = ""
+    region: str = ""
+
+    @property
+    def spellings(self) -> tuple[str, ...]:
+        return (self.name, *self.aliases)
+
+
+@dataclass(frozen=True, slots=True)
+class BottlerEntry:
+    name: str
+    aliases: tuple[str, ...]
+    series: tuple[str, ...]
+
+    @property
+    def spellings(self) -> tuple[str, ...]:
+        return (self.name, *self.aliases, *self.series)
+
+
+@dataclass(frozen=True, slots=True)
+class Entry:
+    """A catalog bottling, or with `catalog_id` None a whisky as read from its label."""
+
+    brand: BrandEntry
+    catalog_id: str | None = None
+    expression: str = ""
+    aliases: tuple[str, ...] = ()
+    bottler: str = ""
+    edition: str = ""
+    cask: str = ""
+    age_years: int | None = None
+    vintage: int | None = None
+    abv: float | None = None
+    volume_ml: int | None = None
+    prior: int = 0

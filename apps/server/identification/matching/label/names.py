@@ -1,0 +1,99 @@
+"""Finds the catalog's brands and the independent bottlers in a label's text."""
+
+from dataclasses import dataclass
+
+from catalog.attributes.smws_code import SMWS_BOTTLER, get_smws_brand_name
+from identification.matching.index.catalog_index import CatalogIndex
+from identification.matching.index.entry import BrandEntry
+from identification.matching.index.postings import Postings
+from identification.matching.label.facts import LabelFacts
+from identification.matching.label.label_text import Evidence, LabelText
+from identification.matching.vocabulary import BOILERPLATE_WORDS
+from identification.matching.words import split_name
+
+MAX_BRAND_COUNT = 5
+MIN_BRAND_QUALITY = 0.25
+MIN_BOTTLER_QUALITY = 0.6
+# Names with fewer distinctive letters also occur in prose and OCR noise.
+DISTINCTIVE_LETTER_COUNT = 7
+
+
+@dataclass(frozen=True, slots=True)
+class BrandReading:
+    brand_index: int
+    brand: BrandEntry
+    evidence: Evidence
+    distinctiveness: float
+
+    @property
+    def strength(self) -> float:
+        return self.evidence.strength * (1 + self.distinctiveness) / 2
+
+
+@dataclass(frozen=True, slots=True)
+class BottlerReading:
+    name: str
+    series: str
+    evidence: Evidence
+    strength: float
+
+
+def read_brands(text: LabelText, facts: LabelFacts, index: CatalogIndex) -> list[BrandReading]:
+    """Return the brands that the label may name, strongest first."""
+    smws_brand_name = get_smws_brand_name(facts.attributes.smws_code or "")
+    readings = [
+        BrandReading(brand_index, brand, Evidence(1, 1), 1)
+        for brand_index, brand in enumerate(index.brands if smws_brand_name else ())
+        if brand.name == smws_brand_name
+    ]
+    for brand_index in _find_entry_indexes(text, index.brand_postings):
+        brand = index.brands[brand_index]
+        spelling_readings = [
+            BrandReading(brand_index, brand, evidence, _rate_distinctiveness(text, name, evidence))
+            for name in brand.spellings
+            if (evidence := text.find_name(name)).quality >= MIN_BRAND_QUALITY
+        ]
+        if spelling_readings:
+            readings.append(max(spelling_readings, key=lambda reading: reading.strength))
+    return sorted(readings, key=lambda reading: -reading.strength)[:MAX_BRAND_COUNT]
+
+
+def read_bottler(text: LabelText, facts: LabelFacts, index: CatalogIndex) -> BottlerReading | None:
+    if facts.attributes.smws_code:
+        return BottlerReading(SMWS_BOTTLER, "", text.find_name(SMWS_BOTTLER), 1)
+    readings = []
+    for bottler_index in _find_entry_indexes(text, index.bottler_postings):
+        bottler = index.bottlers[bottler_index]
+        for name in bottler.spellings:
+            evidence = text.find_name(name)
+            if evidence.is_phrase and evidence.quality >= MIN_BOTTLER_QUALITY:
+                distinctiveness = _rate_distinctiveness(text, name, evidence)
+                strength = evidence.quality * max(distinctiveness, evidence.prominence)
+                series = name if name in bottler.series else ""
+                readings.append(BottlerReading(bottler.name, series, evidence, strength))
+    return max(readings, key=lambda reading: reading.strength, default=None)
+
+
+def _find_entry_indexes(text: LabelText, postings: Postings) -> list[int]:
+    words = [word for word in text.readings if word in text.lexicon]
+    return sorted(
+        {
+            entry_index
+            for word in words
+            if word not in BOILERPLATE_WORDS
+            for entry_index in postings.get_rows(word).tolist()
+        }
+    )
+
+
+def _rate_distinctiveness(text: LabelText, name: str, evidence: Evidence) -> float:
+    """Return 0 to 1: how unlikely the read part of `name` is to appear by chance."""
+    words = split_name(name)
+    if evidence.is_phrase:
+        weights = [max(text.lexicon.get_weight(word), 0.5 * (len(words) > 1)) for word in words]
+    else:
+        weights = [text.lexicon.get_weight(word) * (word in text.readings) for word in words]
+    # A CJK character carries about as much as three Latin letters.
+    letter_counts = [len(word) if word.isascii() else 3 * len(word) for word in words]
+    count = sum(weight * length for weight, length in zip(weights, letter_counts, strict=True))
+    return min(count / DISTINCTIVE_LETTER_COUNT, 1)

@@ -1,0 +1,107 @@
+"""Search by name while the user types: prefixes, typos and any word order."""
+
+import numpy as np
+from numpy.typing import NDArray
+
+from catalog.attributes import parse_attributes
+from catalog.text import GENERIC_WORDS
+from identification.matching.index.catalog_index import CatalogIndex
+from identification.matching.index.postings import Postings
+from identification.matching.index.store import get_index
+from identification.matching.match import MAX_MATCH_COUNT, Match, create_match
+from identification.matching.words import is_number, split_name
+
+Scores = NDArray[np.float32]
+
+MAX_TERM_COUNT = 10
+MIN_TYPO_LENGTH = 4
+MIN_TYPO_SIMILARITY = 0.74
+PREFIX_QUALITY = 0.85
+NUMBER_PREFIX_QUALITY = 0.4
+GENERIC_TERM_WEIGHT = 0.15
+# A bottling must match this share of the query's weight.
+MIN_MATCHED_SHARE = 0.4
+
+TERM_SCORE = 8
+BRAND_SCORE = 1.5
+PRIOR_SCORE = 0.7
+# Among equal matches, the bottling with the fewest details that the query omits comes first.
+OMITTED_DETAIL_SCORE = -0.6
+# The score of "none of these", relative to a bottling that matches every term.
+NO_MATCH_SCORE = -4
+
+
+def search_bottlings(query: str) -> list[Match]:
+    index = get_index()
+    terms = _split_query(query, index)
+    if not terms or not len(index):
+        return []
+    weights = [GENERIC_TERM_WEIGHT if term in GENERIC_WORDS else 1 for term in terms]
+    matched_weights = np.zeros(len(index), dtype=np.float32)
+    brand_qualities = np.zeros(len(index), dtype=np.float32)
+    omitted_counts = index.word_counts + (index.ages > 0) + (index.vintages > 0)
+    for term, weight, typos in zip(terms, weights, _find_typos(terms, index), strict=True):
+        by_brand = _rate_words(term, typos, index.brand_postings, len(index.brands))
+        brand_quality = by_brand[index.brand_indexes]
+        own_quality = _rate_bottlings(term, typos, index)
+        matched_weights += weight * np.maximum(brand_quality, own_quality)
+        brand_qualities = np.maximum(brand_qualities, weight * brand_quality)
+        omitted_counts -= own_quality > brand_quality
+
+    rows = np.flatnonzero(matched_weights >= MIN_MATCHED_SHARE * sum(weights))
+    scores = (
+        TERM_SCORE * (matched_weights[rows] - sum(weights))
+        + BRAND_SCORE * brand_qualities[rows]
+        + PRIOR_SCORE * index.priors[rows]
+        + OMITTED_DETAIL_SCORE * np.maximum(omitted_counts[rows], 0)
+    )
+    odds = np.exp(scores)
+    probabilities = odds / (odds.sum() + np.exp(NO_MATCH_SCORE + PRIOR_SCORE * 5))
+    return [
+        create_match(index.get_entry(rows[position]), float(probabilities[position]), ())
+        for position in np.argsort(-scores, kind="stable")[:MAX_MATCH_COUNT]
+    ]
+
+
+def _split_query(query: str, index: CatalogIndex) -> list[str]:
+    """Return the query's words, with "twelve years" or "12yo" as 12 and "glen livet" as one."""
+    attributes = parse_attributes(query)
+    if attributes.age_years:
+        query = query.replace(attributes.sources["age_years"], f" {attributes.age_years} ")
+    terms: list[str] = []
+    for word in split_name(query):
+        if terms and not is_number(word) and terms[-1] + word in index.lexicon:
+            joined = terms[-1] + word
+            if len(index.brand_postings.get_rows(joined)) or word not in index.lexicon:
+                terms[-1] = joined
+                continue
+        terms.append(word)
+    return list(dict.fromkeys(terms))[:MAX_TERM_COUNT]
+
+
+def _find_typos(terms: list[str], index: CatalogIndex) -> list[dict[str, float]]:
+    """Return, for each term that is no known word, the words that it may be a typo of."""
+    texts = [
+        term if len(term) >= MIN_TYPO_LENGTH and term not in index.lexicon else "" for term in terms
+    ]
+    return index.lexicon.find_similar_words(texts, MIN_TYPO_SIMILARITY)
+
+
+def _rate_bottlings(term: str, typos: dict[str, float], index: CatalogIndex) -> Scores:
+    qualities = _rate_words(term, typos, index.bottling_postings, len(index))
+    if term.isdecimal() and len(term) <= 4 and int(term):
+        if len(term) == 1:
+            qualities[index.ages // 10 == int(term)] = NUMBER_PREFIX_QUALITY
+        qualities[(index.ages == int(term)) | (index.vintages == int(term))] = 1
+    return qualities
+
+
+def _rate_words(term: str, typos: dict[str, float], postings: Postings, row_count: int) -> Scores:
+    """Return how well `term` matches each row: 1 for a whole word, less for a prefix or typo."""
+    qualities = np.zeros(row_count, dtype=np.float32)
+    for word in sorted(typos, key=typos.__getitem__):
+        qualities[postings.get_rows(word)] = PREFIX_QUALITY * typos[word]
+    prefix_quality = NUMBER_PREFIX_QUALITY if is_number(term) else PREFIX_QUALITY
+    qualities[postings.get_prefix_rows(term)] = prefix_quality
+    qualities[postings.get_rows(term)] = 1
+    return qualities

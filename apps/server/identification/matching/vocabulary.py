@@ -1,0 +1,91 @@
+"""Words that labels print besides the names in the catalog, in normalized form."""
+
+from catalog.attributes.age import NUMBER_WORDS
+from catalog.text import GENERIC_WORDS
+
+
+def _split_words(text: str) -> frozenset[str]:
+    return frozenset(text.split())
+
+
+# One of these shows that the bottle holds whisky.
+WHISKY_WORDS = _split_words(
+    "whisky whiskey whiskies scotch bourbon ウイスキー ウィスキー ウヰスキー 威士忌 위스키"
+)
+WHISKY_PHRASES = _split_words("singlemalt puremalt blendedmalt singlegrain straightrye")
+
+# Wine and beer labels often state no drink type that catalog.drink_type knows.
+OTHER_DRINK_WORDS = _split_words(
+    """
+    appellation bouteille domaine vignoble vigneron cru denominazione denominacion imbottigliato
+    vineyard vineyards winery brewery brewing brewed beers bier biere birra cerveza pilsner pilsener
+    agave anejo reposado botanicals juniper vsop liqueurs liquore aperitivo amaro
+    """
+)
+
+# Statements of origin, process and law. They are never part of an expression as read.
+BOILERPLATE_WORDS = (
+    GENERIC_WORDS
+    | WHISKY_WORDS
+    | _split_words(
+        """
+        at on to is it its as or our this that has been are was not no non un only all under
+        highland highlands lowland lowlands speyside islay campbeltown island islands isle orkney
+        skye scottish ireland dublin tennessee canada japan india indian taiwan welsh wales england
+        usa america united states kingdom glasgow edinburgh london elgin banffshire argyll
+        frankfort bardstown louisville lynchburg county
+        est estd estb established since founded founder trade mark registered brand proprietors
+        alcohol volume abv proof ml cl litre liter contents net imported produced made produit
+        chill filtered filtration chillfiltered unchillfiltered unchill natural naturally colour
+        color coloured colouring added matured maturation mellowed crafted handcrafted hand
+        distiller distillers distillation blender selected bottle bottles number date type filled
+        age yrs guaranteed genuine quality finest premium smooth rich unique character
+        appointment majesty queen sons inc www com government warning drink responsibly
+        sour mash ultimate perfected exclusively carefully traditional notes nose palate taste
+        january february march april may june july august september october november december
+        """
+    )
+)
+
+# These describe many whiskies. They can be part of an expression but do not prove a new one.
+DESCRIPTIVE_WORDS = frozenset(NUMBER_WORDS) | _split_words(
+    """
+    cask casks barrel barrels butt butts hogshead hogsheads oak wood sherry oloroso american
+    european spanish french refill first fill finish finished double triple strength batch small
+    edition release reserve special select selection rare extra very fine original pure grain pot
+    still blend master collection vintage spirit spirits peated smoky sweet fruity vanilla honey
+    spice spicy complex mellow flavour flavor barley malted copper water estate family exclusive
+    """
+)
+
+KNOWN_WORDS = BOILERPLATE_WORDS | DESCRIPTIVE_WORDS | OTHER_DRINK_WORDS
+KNOWN_WORDS |= _split_words("gin vodka liqueur cognac armagnac brandy tequila rum wine beer")
+
+# The official bottlings of these brands name their owner, which is also an independent bottler.
+BRANDS_BY_OWNER = {
+    "A.D. Rattray": {"Clydeside", "Stronachie", "Bank Note"},
+    "Adelphi": {"Ardnamurchan", "Maclean's Nose"},
+    "Berry Bros. & Rudd": {"Blue Hanger", "Cutty Sark"},
+    "Douglas Laing": {
+        "Big Peat",
+        "Clan Denny",
+        "Epicurean",
+        "Gauldrons",
+        "Rock Island",
+        "Rock Oyster",
+        "Scallywag",
+        "Strathearn",
+        "Timorous Beastie",
+    },
+    "Duncan Taylor": {"Black Bull"},
+    "Elixir Distillers": {"Elements of Islay", "Port Askaig"},
+    "Gordon & MacPhail": {"Benromach"},
+    "Hunter Laing": {"Ardnahoe", "Scarabus"},
+    "Ian Macleod": {"As We Get It", "Glengoyne", "Isle of Skye", "Smokehead", "Tamdhu"},
+    "La Maison du Whisky": {"Version Française"},
+    "Morrison Scotch Whisky Distillers": {"Aberargie", "Mac-Talla", "Old Perth"},
+    "Mossburn": {"Torabhaig"},
+    "Signatory": {"Ballechin"},
+    "Vintage Malt Whisky Company": {"Finlaggan", "Ileach", "Islay Storm"},
+    "Wemyss Malts": {"Kingsbarns", "Wemyss Malts"},
+}

@@ -1,0 +1,33 @@
+"""The unit of comparison: catalog names, labels and queries all split into the same words."""
+
+import re
+from functools import lru_cache
+
+from catalog.text import clean_text, find_tokens, fold_text
+
+_NUMBER_OR_LETTERS_PATTERN = re.compile(r"\d+(?:\.\d+)*|[^\d.]+")
+_ARTICLES = ("the",)
+
+
+def find_words(folded_text: str) -> list[tuple[str, int, int]]:
+    """Return each word with its start and end index. Digits are split from adjacent letters."""
+    words = []
+    for token, start, end in find_tokens(folded_text):
+        if token.isalpha() or token.isdigit():
+            words.append((token, start, end))
+            continue
+        for match in _NUMBER_OR_LETTERS_PATTERN.finditer(folded_text, start, end):
+            if word := match[0].replace("'", ""):
+                words.append((word, *match.span()))
+    return words
+
+
+@lru_cache(maxsize=20_000)
+def split_name(name: str) -> tuple[str, ...]:
+    """Return the words of a name without its leading article: "The Lot40" is lot, 40."""
+    words = tuple(word for word, _, _ in find_words(fold_text(clean_text(name))))
+    return words[1:] if len(words) > 1 and words[0] in _ARTICLES else words
+
+
+def is_number(word: str) -> bool:
+    return word[0].isdigit()
