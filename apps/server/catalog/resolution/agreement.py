@@ -1,0 +1,84 @@
+"""Rules for whether a title and a starter bottling agree, one attribute at a time."""
+
+from catalog.resolution.starter_entry import StarterEntry
+from catalog.resolution.title import Title
+from catalog.terms import CASK_STRENGTH, LIMITED, STYLE_TERMS, UNCHILLFILTERED
+
+# Covers rounding and proof conversion: 45.7, 45.8 and 46% are one strength.
+ABV_TOLERANCE = 0.35
+# Many standard releases are 40% in Europe and 43% elsewhere.
+EXPORT_ABV_RANGE = (40, 43.5)
+MIN_CASK_STRENGTH_ABV = 52
+MIN_UNCHILLFILTERED_ABV = 46
+MAX_LIMITED_RELEASE_PRIOR = 2
+
+
+def is_same_abv(abv: float, other_abv: float) -> bool:
+    return abs(abv - other_abv) <= ABV_TOLERANCE
+
+
+def is_compatible_abv(abv: float, other_abv: float) -> bool:
+    low, high = EXPORT_ABV_RANGE
+    return is_same_abv(abv, other_abv) or (low <= abv <= high and low <= other_abv <= high)
+
+
+def agrees_in_abv(title: Title, entry: StarterEntry) -> bool:
+    entry_abv = entry.bottling.abv
+    if entry_abv is None or not title.abv_options:
+        return True
+    return any(is_compatible_abv(abv, entry_abv) for abv in title.abv_options)
+
+
+def agrees_in_style(title: Title, entry: StarterEntry) -> bool:
+    """Return False for "Coffey Malt" against "Coffey Grain"."""
+    title_styles = title.identity.terms.descriptive & STYLE_TERMS
+    entry_styles = entry.identity.terms.descriptive & STYLE_TERMS
+    return not title_styles or not entry_styles or not title_styles.isdisjoint(entry_styles)
+
+
+def explains_terms(title: Title, entry: StarterEntry) -> bool:
+    """Return whether every distinctive term of the title is true of the entry."""
+    unexplained = title.identity.terms.distinctive - entry.allowed_terms
+    if not unexplained:
+        return True
+    bottling = entry.bottling
+    is_named = bool(entry.identity.terms.distinctive or entry.identity.years)
+    if (bottling.abv or 0) >= MIN_CASK_STRENGTH_ABV or (
+        bottling.abv is None and entry.identity.years
+    ):
+        unexplained -= {CASK_STRENGTH}
+    if (bottling.abv or 0) >= MIN_UNCHILLFILTERED_ABV:
+        unexplained -= {UNCHILLFILTERED}
+    if is_named and bottling.prior <= MAX_LIMITED_RELEASE_PRIOR:
+        unexplained -= {LIMITED}
+    return not unexplained
+
+
+def agrees_in_release(title: Title, entry: StarterEntry) -> bool:
+    """Return whether size, era, batch and cask number are the same, stated or not."""
+    stated, known = title.identity, entry.identity
+    return (stated.volume_ml, stated.era, stated.batch, stated.cask_number) == (
+        known.volume_ml,
+        known.era,
+        known.batch,
+        known.cask_number,
+    )
+
+
+def agrees_in_years(title: Title, entry: StarterEntry) -> bool:
+    """Return whether the years that the title states, if any, select the entry."""
+    stated_years, known_years = title.identity.years, entry.identity.years
+    if not stated_years:
+        return not known_years
+    if stated_years.isdisjoint(known_years):
+        return False
+    if title.get_stated_vintage() == (entry.release_year or 0):
+        return False
+    if title.attributes.bottling_year == (entry.bottling.vintage or 0):
+        # Some houses write "1997 Release" for the vintage of a bottling without an age.
+        return entry.bottling.age_years is None and not title.attributes.vintage
+    if stated_years <= known_years:
+        return True
+    # The entry lacks one of the two years, which the age or the name then determines.
+    is_determined = entry.identity.age_years or entry.identity.terms.distinctive
+    return len(known_years) == 1 and bool(is_determined)

@@ -1,0 +1,127 @@
+"""Describes the bottling to create for a title that the starter catalog lacks."""
+
+from dataclasses import dataclass, replace
+
+from catalog.identity import Identity, append_abv_to_id, build_catalog_id
+from catalog.models import Bottling
+from catalog.resolution.brand_matcher import Candidate, agrees_apart_from_abv
+from catalog.resolution.display_name import clean_name
+from catalog.resolution.starter_entry import StarterEntry
+from catalog.resolution.title import Title
+from catalog.terms import CASK_STRENGTH, Terms, build_terms
+from catalog.text import tokenize_text
+
+IMPORTED_PRIOR = 1
+
+# An independent vintage bottling is a single cask of some fill, whether or not its title says so.
+_INDEPENDENT_CASK_TERMS = frozenset({"single", "refill", "fill", "fresh"})
+
+
+@dataclass(frozen=True, slots=True)
+class Draft:
+    """`catalog_id` depends on the title and the starter catalog alone, not on earlier imports."""
+
+    catalog_id: str
+    title: Title
+    base: StarterEntry | None
+    """The starter bottling of which this is another size, era, batch or strength."""
+    abv: float | None
+    is_strength_variant: bool
+
+
+def build_draft(title: Title, candidates: list[Candidate]) -> Draft:
+    base = _find_base(title, candidates)
+    catalog_id = build_catalog_id(_reduce_identity(title, base))
+    abv = round(title.abv_options[0], 2) if len(title.abv_options) == 1 else None
+    draft = Draft(catalog_id, title, base, abv, is_strength_variant=False)
+    if any(agrees_apart_from_abv(title, candidate, candidates) for candidate in candidates):
+        return build_strength_variant(draft)
+    return draft
+
+
+def build_strength_variant(draft: Draft) -> Draft:
+    if draft.abv is None:
+        return draft
+    catalog_id = append_abv_to_id(draft.catalog_id, draft.abv)
+    return replace(draft, catalog_id=catalog_id, is_strength_variant=True)
+
+
+def build_bottling(draft: Draft) -> Bottling:
+    title = draft.title
+    vintage = title.attributes.vintage if title.has_leading_year else title.get_stated_vintage()
+    if title.identity.bottler or title.identity.cask_number:
+        vintage = title.attributes.vintage
+    return Bottling(
+        id=draft.catalog_id,
+        brand=title.brand,
+        expression=_format_expression(title, draft.base),
+        age_years=title.identity.age_years,
+        vintage=vintage,
+        bottler=title.identity.bottler or "",
+        edition=_format_edition(draft, vintage),
+        cask=clean_name(title.cask, title.brand.country),
+        abv=draft.abv,
+        volume_ml=title.identity.volume_ml,
+        origin=Bottling.Origin.IMPORTED,
+        prior=IMPORTED_PRIOR,
+    )
+
+
+def _find_base(title: Title, candidates: list[Candidate]) -> StarterEntry | None:
+    if not candidates or candidates[0].is_age_omitted or title.identity.cask_number:
+        return None
+    closest = [c.entry for c in candidates if c.rank[:5] == candidates[0].rank[:5]]
+    if len({entry.identity.terms.distinctive for entry in closest}) > 1:
+        return None
+    base = min(closest, key=lambda entry: entry.bottling.id)
+    if not title.identity.terms.distinctive <= base.allowed_terms:
+        return None
+    return base
+
+
+def _reduce_identity(title: Title, base: StarterEntry | None) -> Identity:
+    """Keep only what every house states, so that all spellings of a release share one id."""
+    identity, attributes = title.identity, title.attributes
+    if attributes.smws_code:
+        return replace(identity, terms=Terms(), age_years=None, years=frozenset())
+    if attributes.vintage and (identity.age_years or identity.cask_number):
+        identity = replace(identity, years=frozenset([attributes.vintage]))
+    if attributes.vintage and identity.cask_number:
+        return replace(identity, terms=Terms(), age_years=None)
+
+    terms = (base.identity if base else identity).terms.distinctive - {str(identity.age_years)}
+    if identity.cask_number:
+        terms -= {"single", CASK_STRENGTH}
+    if identity.bottler and attributes.vintage:
+        terms -= _INDEPENDENT_CASK_TERMS
+    elif attributes.series:
+        terms |= build_terms(tokenize_text(attributes.series), "").distinctive
+    if len(title.abv_options) > 1:
+        terms |= {f"{attributes.proof:g}"}
+    return replace(identity, terms=Terms(terms))
+
+
+def _format_expression(title: Title, base: StarterEntry | None) -> str:
+    attributes = title.attributes
+    if base and not (base.identity.years - {base.bottling.vintage, base.release_year}):
+        parts = [base.bottling.expression]
+    else:
+        parts = [attributes.series or "", clean_name(title.name, title.brand.country)]
+    if len(title.abv_options) > 1 and "Proof" not in parts[0]:
+        parts.append(f"{attributes.proof:g} Proof")
+    return " ".join(filter(None, parts))
+
+
+def _format_edition(draft: Draft, vintage: int | None) -> str:
+    identity, attributes = draft.title.identity, draft.title.attributes
+    is_year_implied = vintage and (identity.age_years or identity.cask_number)
+    parts = (
+        # A year that is not known to be the vintage is shown as the title gave it.
+        attributes.vintage and not vintage and str(attributes.vintage),
+        attributes.bottling_year and not is_year_implied and f"{attributes.bottling_year} Release",
+        identity.era,
+        identity.batch and f"Batch {identity.batch}",
+        identity.cask_number and f"Cask No. {identity.cask_number}",
+        draft.is_strength_variant and f"{draft.abv:g}%",
+    )
+    return ", ".join(str(part) for part in parts if part)

@@ -1,0 +1,34 @@
+from dataclasses import dataclass
+
+from catalog.identity import Identity, build_name_terms, build_starter_identity, parse_name
+from catalog.models import Bottling
+from catalog.terms import Terms, build_terms
+from catalog.text import tokenize_text
+
+
+@dataclass(frozen=True, slots=True)
+class StarterEntry:
+    """A starter bottling, parsed for comparison with titles."""
+
+    bottling: Bottling
+    identity: Identity
+    release_year: int | None
+    names: tuple[Terms, ...]
+    """The terms of the expression, then those of each alias."""
+    allowed_terms: frozenset[str]
+    """Every distinctive term that a title for this bottling may contain."""
+
+
+def build_starter_entry(bottling: Bottling) -> StarterEntry:
+    attributes = parse_name(bottling.expression, bottling.edition)
+    identity = build_starter_identity(bottling, attributes)
+    alias_names = [
+        build_name_terms(bottling, parse_name(alias, bottling.edition))
+        for alias in bottling.aliases
+    ]
+    names = (identity.terms, *alias_names)
+    cask_terms = build_terms(tokenize_text(bottling.cask), bottling.brand.country)
+    allowed_terms = cask_terms.distinctive.union(
+        {str(bottling.age_years)}, *(name.distinctive for name in names)
+    )
+    return StarterEntry(bottling, identity, attributes.bottling_year, names, allowed_terms)

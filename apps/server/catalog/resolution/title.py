@@ -1,0 +1,155 @@
+"""Reads what a title states about its bottling."""
+
+import re
+from dataclasses import dataclass, replace
+
+from catalog.attributes import Attributes, parse_attributes
+from catalog.attributes.strength import ABV_PER_BRITISH_DEGREE
+from catalog.attributes.working_text import GAP
+from catalog.identity import Identity
+from catalog.models import Brand
+from catalog.resolution.brand_finder import BrandedTitle
+from catalog.resolution.lot_condition import ACCESSORY
+from catalog.resolution.lot_size import get_lot_volume, has_imperial_size
+from catalog.terms import build_terms, canonicalize_words
+from catalog.text import tokenize_text
+
+# Britain and the United States changed to metric bottles in 1980.
+IMPERIAL_ERA = "pre-1980"
+
+_OFFICIAL_PATTERN = re.compile(r"\b(?:original|official|distillery) bottling\b", re.IGNORECASE)
+_PACKAGING_PATTERN = re.compile(
+    r"/[^/]*(?<!moon) imports?\b|\b(?:us|usa|uk|eu|\w+(?:ese|ian|an|ch|ish)) (?:import|market)\b"
+    r"|\b(?:includes|including)\b.*"
+    rf"|(?:(?:\bwith|\bw/|\band|[&+,]) *(?:(?:\d|a|two) *x? *)?|\b\d *x *){ACCESSORY}"
+    r"(?: x ?\d| set| pack)?"
+    r"|\b(?:(?:with|in|no|without) )?(?:(?:gift|wooden|presentation|original) "
+    r"(?:box|pack|set|tin|tube|case)|boxed|unboxed)\b|\b(?:with|no|without) (?:box|tube|tin)\b"
+    r"|\b1 ?x(?= ?\d)|\b(?:unopened|sealed)\b",
+    re.IGNORECASE,
+)
+_MATURATION_PATTERN = re.compile(rf"\b(?:matured|finished) in ([^{GAP}]+)", re.IGNORECASE)
+_LEADING_AGE_PATTERN = re.compile(r"^\W*([3-9]|[1-5]\d)(?![\w.,/%°]| ?(?:%|c?l\b|x\b))")
+
+
+@dataclass(frozen=True, slots=True)
+class Title:
+    brand: Brand
+    identity: Identity
+    attributes: Attributes
+    name: str
+    """The source text of the expression."""
+    cask: str
+    """A description of the maturation that is not part of the name."""
+    abv_options: tuple[float, ...]
+    """The stated strength: none, one, or both readings of a proof that may be British."""
+    implied_terms: frozenset[str]
+    """Terms that a catalog name may require, but that need no counterpart in it."""
+    has_leading_year: bool
+
+    def get_stated_vintage(self) -> int | None:
+        """Return the vintage only if a keyword or a second year shows that it is one."""
+        attributes = self.attributes
+        is_bare_year = attributes.sources.get("vintage", "").isdigit()
+        return None if is_bare_year and not attributes.bottling_year else attributes.vintage
+
+
+def read_title(branded: BrandedTitle, folded_size: str, abv: float | None) -> list[Title]:
+    """Return the readings of a title. A bottling that the catalog lacks takes the last one."""
+    text, official_count = _OFFICIAL_PATTERN.subn(" ", branded.text)
+    text = _PACKAGING_PATTERN.sub(" ", text)
+    attributes = parse_attributes(text)
+    readings = [attributes]
+    if attributes.age_years is None and (aged_text := _add_age_unit(text)):
+        # The number is the name in "Maker's Mark 46", and the age in "Lagavulin 16".
+        readings.append(parse_attributes(aged_text))
+
+    if attributes.bottler and not attributes.smws_code:
+        # "Ardbeg Provenance" is official, though Douglas Laing has a series of that name.
+        official_readings = [_read_as_official(reading, branded.brand) for reading in readings]
+        if official_count or attributes.bottler == branded.brand.distillery:
+            readings = official_readings
+        elif "bottler" not in attributes.sources:
+            readings = official_readings + readings
+    return [_build_title(branded.brand, text, reading, folded_size, abv) for reading in readings]
+
+
+def _add_age_unit(text: str) -> str | None:
+    aged_text, count = _LEADING_AGE_PATTERN.subn(r"\1 Year Old ", text)
+    return aged_text if count else None
+
+
+def _read_as_official(attributes: Attributes, brand: Brand) -> Attributes:
+    names = [attributes.sources.get("series", "")]
+    if attributes.bottler != brand.distillery:
+        names.append(attributes.sources.get("bottler", ""))
+    remainder = " ".join([attributes.remainder, *names])
+    return replace(attributes, bottler=None, series=None, remainder=remainder)
+
+
+def _build_title(
+    brand: Brand, text: str, attributes: Attributes, folded_size: str, abv: float | None
+) -> Title:
+    name, cask = _split_maturation(attributes, brand)
+    abv_options = _get_abv_options(attributes, brand, abv)
+    implied_words = tokenize_text(f"{cask} {attributes.series or ''}")
+    proofs = [attributes.proof] if attributes.proof else [option * 2 for option in abv_options]
+    implied_words += [f"{proof:g}" for proof in proofs]
+
+    years = frozenset(year for year in (attributes.vintage, attributes.bottling_year) if year)
+    era = attributes.era
+    if attributes.vintage and attributes.age_years:
+        era = None
+    elif not era and not years and _has_imperial_measures(attributes, folded_size):
+        era = IMPERIAL_ERA
+    identity = Identity(
+        brand_name=brand.name,
+        terms=build_terms(tokenize_text(name), brand.country),
+        age_years=attributes.age_years,
+        years=years,
+        bottler=attributes.bottler,
+        era=era,
+        batch=attributes.batch,
+        cask_number=attributes.smws_code or attributes.cask_number,
+        volume_ml=get_lot_volume(attributes, folded_size),
+    )
+    return Title(
+        brand=brand,
+        identity=identity,
+        attributes=attributes,
+        name=name,
+        cask=cask,
+        abv_options=abv_options,
+        implied_terms=frozenset(canonicalize_words(implied_words)),
+        has_leading_year=text.lstrip(" -,").startswith(str(attributes.vintage)),
+    )
+
+
+def _split_maturation(attributes: Attributes, brand: Brand) -> tuple[str, str]:
+    """Separate "Matured in Sherry Butt" from the name, if the rest identifies the release."""
+    match = _MATURATION_PATTERN.search(attributes.remainder)
+    if match is None:
+        return attributes.remainder, ""
+    name = attributes.remainder.replace(match[0], " ")
+    is_identified = (
+        attributes.cask_number
+        or (attributes.bottler and attributes.vintage)
+        or build_terms(tokenize_text(name), brand.country).distinctive
+    )
+    return (name, match[1]) if is_identified else (attributes.remainder, "")
+
+
+def _get_abv_options(attributes: Attributes, brand: Brand, abv: float | None) -> tuple[float, ...]:
+    if attributes.proof and attributes.sources["abv"] == attributes.sources["proof"]:
+        if abv:
+            return (abv,)
+        if brand.country == "Scotland" and not attributes.is_british_proof:
+            return (attributes.proof / 2, attributes.proof * ABV_PER_BRITISH_DEGREE)
+    stated_abv = attributes.abv or abv
+    return (stated_abv,) if stated_abv else ()
+
+
+def _has_imperial_measures(attributes: Attributes, folded_size: str) -> bool:
+    # A few modern releases are named "100° Proof", but only old labels state 70° or 75°.
+    has_low_british_proof = attributes.is_british_proof and (attributes.proof or 0) < 100
+    return has_low_british_proof or has_imperial_size(attributes, folded_size)
