@@ -2,10 +2,19 @@ from typing import Any
 
 from rest_framework import serializers
 
+from pricing.valuation import Sale
+
 
 class ValuationQuerySerializer(serializers.Serializer[Any]):
-    catalogId = serializers.CharField(source="catalog_id")
-    currency = serializers.CharField()
+    catalogId = serializers.CharField(source="catalog_id", max_length=500)
+    currency = serializers.RegexField(
+        r"^[A-Za-z]{3}$",
+        help_text="ISO 4217 code: EUR or a currency that the ECB currently publishes.",
+        error_messages={"invalid": "Must be a three-letter ISO 4217 code."},
+    )
+
+    def validate_currency(self, currency: str) -> str:
+        return currency.upper()
 
 
 class SaleSerializer(serializers.Serializer[Any]):
@@ -14,31 +23,40 @@ class SaleSerializer(serializers.Serializer[Any]):
     auctionHouse = serializers.CharField()
     url = serializers.URLField(allow_null=True)
 
+    def to_representation(self, instance: Sale) -> dict[str, Any]:
+        # A response can hold thousands of sales, and per-field dispatch would dominate its time.
+        return {
+            "soldAt": instance.sold_at.isoformat(),
+            "hammer": instance.hammer,
+            "auctionHouse": instance.auction_house,
+            "url": instance.url,
+        }
+
 
 class RetailSourceSerializer(serializers.Serializer[Any]):
-    name = serializers.CharField()
-    market = serializers.CharField()
+    name = serializers.CharField(source="source")
+    market = serializers.CharField(help_text="ISO 3166 code, such as GB or CA-BC.")
     date = serializers.DateField()
-    includesTax = serializers.BooleanField()
+    includesTax = serializers.BooleanField(source="includes_tax")
 
 
 class PricePointSerializer(serializers.Serializer[Any]):
     month = serializers.CharField(help_text="YYYY-MM")
     median = serializers.IntegerField()
-    count = serializers.IntegerField()
+    count = serializers.IntegerField(source="sale_count")
 
 
 class ExchangeRatesSerializer(serializers.Serializer[Any]):
     date = serializers.DateField()
-    unitsPerEuro = serializers.DictField(child=serializers.FloatField())
+    unitsPerEuro = serializers.DictField(source="units_per_euro", child=serializers.FloatField())
 
 
 class ValuationSerializer(serializers.Serializer[Any]):
     sales = SaleSerializer(many=True)
     retail = serializers.IntegerField(allow_null=True)
-    retailSource = RetailSourceSerializer(allow_null=True)
-    listingsUrl = serializers.URLField(allow_null=True)
+    retailSource = RetailSourceSerializer(source="retail_source", allow_null=True)
+    listingsUrl = serializers.URLField(source="listings_url", allow_null=True)
     history = PricePointSerializer(many=True)
     currency = serializers.CharField()
-    volumeMl = serializers.IntegerField()
-    exchangeRates = ExchangeRatesSerializer()
+    volumeMl = serializers.IntegerField(source="volume_ml")
+    exchangeRates = ExchangeRatesSerializer(source="exchange_rates")

@@ -1,0 +1,122 @@
+"""Attaches the lots of a results file to bottlings, and stores their sales."""
+
+import itertools
+from collections import Counter
+from collections.abc import Sequence
+from contextlib import closing
+from functools import cache
+from pathlib import Path
+
+from django.db import transaction
+
+from catalog.resolution import BottlingResolver, Status
+from catalog.services import lock_catalog
+from pricing.auction_houses import get_or_create_auction_house
+from pricing.importing.cells import FileOptions
+from pricing.importing.errors import InvalidCellError, InvalidRowError
+from pricing.importing.lot_registry import LotRegistry
+from pricing.importing.lots import LotFile, SoldLot, UnsoldLot
+from pricing.importing.outcomes import OutcomeListener, RowOutcome
+from pricing.importing.sale_batch import SaleBatch
+from pricing.importing.table import Row
+from pricing.models import AuctionSale, LotCorrection
+from pricing.selectors import get_rate_table
+
+BATCH_SIZE = 1_000
+
+
+@transaction.atomic
+def import_auction_results(
+    path: Path, options: FileOptions, listener: OutcomeListener
+) -> Counter[str]:
+    """Pass each row's outcome to `listener`, and return the counts of changes to stored sales."""
+    lot_file = LotFile(path, options, get_rate_table())
+    # Another import or a merge would invalidate the resolver's copy of the catalog.
+    lock_catalog()
+    change_counts: Counter[str] = Counter()
+    with closing(LotRegistry()) as registry:
+        importer = _LotImporter(lot_file, registry, listener)
+        rows = iter(lot_file.rows)
+        while batch_rows := list(itertools.islice(rows, BATCH_SIZE)):
+            change_counts += importer.import_rows(batch_rows)
+    return change_counts
+
+
+class _LotImporter:
+    def __init__(self, lot_file: LotFile, registry: LotRegistry, listener: OutcomeListener) -> None:
+        self._lot_file = lot_file
+        self._registry = registry
+        self._listener = listener
+        self._resolver = BottlingResolver()
+        self._get_house = cache(get_or_create_auction_house)
+        self._corrections = {
+            (correction.auction_house_id, correction.lot_id): correction
+            for correction in LotCorrection.objects.all()
+        }
+
+    def import_rows(self, rows: Sequence[Row]) -> Counter[str]:
+        batch = SaleBatch(row.cells.get("lot_id", "") for row in rows)
+        for row in rows:
+            try:
+                outcome = self._import_lot(self._lot_file.read_lot(row), batch)
+            except InvalidRowError as error:
+                lot_id = row.cells.get("lot_id", "")
+                outcome = RowOutcome(row.number, lot_id, Status.SKIPPED, None, str(error), True)
+            self._listener(outcome)
+        self._resolver.save_created_bottlings()
+        return batch.save_changes()
+
+    def _import_lot(self, lot: SoldLot | UnsoldLot, batch: SaleBatch) -> RowOutcome:
+        house_id = self._get_house(lot.house_name).id
+        stored_sale = batch.get_stored_sale(house_id, lot.lot_id)
+        first_row_number = self._registry.find_row_number(house_id, lot.lot_id)
+        if isinstance(lot, UnsoldLot):
+            # On another date, this is an earlier or later listing, and the stored sale stands.
+            if stored_sale and stored_sale.sold_at == lot.auction_date and not first_row_number:
+                batch.remove_sale(stored_sale)
+            return RowOutcome(lot.row_number, lot.lot_id, Status.SKIPPED, reason="unsold")
+
+        if first_row_number:
+            raise InvalidCellError("lot_id", lot.lot_id, f"repeats row {first_row_number}")
+        if stored_sale and stored_sale.sold_at != lot.sold_at and stored_sale.title != lot.title:
+            raise InvalidCellError(
+                "lot_id",
+                lot.lot_id,
+                f"already identifies {stored_sale.title!r}, sold on {stored_sale.sold_at}; "
+                "if the house reuses lot numbers, prefix them with the auction",
+            )
+        self._registry.add_lot(house_id, lot.lot_id, lot.row_number)
+
+        outcome = self._resolve_lot(lot, house_id)
+        if outcome.catalog_id:
+            batch.put_sale(_build_sale(lot, house_id, outcome.catalog_id))
+            if lot.url_error:
+                return outcome._replace(reason=lot.url_error, is_invalid=True)
+        elif stored_sale:
+            batch.remove_sale(stored_sale)
+        return outcome
+
+    def _resolve_lot(self, lot: SoldLot, house_id: int) -> RowOutcome:
+        correction = self._corrections.get((house_id, lot.lot_id))
+        if correction is None:
+            resolution = self._resolver.resolve_title(lot.title, size=lot.size)
+            status, catalog_id, reason = resolution.status, resolution.catalog_id, resolution.reason
+        elif correction.bottling_id:
+            status, catalog_id = Status.MATCHED, correction.bottling_id
+            reason = "corrected by the operator"
+        else:
+            status, catalog_id, reason = Status.SKIPPED, None, "excluded by the operator"
+        return RowOutcome(lot.row_number, lot.lot_id, status, catalog_id, reason)
+
+
+def _build_sale(lot: SoldLot, house_id: int, catalog_id: str) -> AuctionSale:
+    return AuctionSale(
+        bottling_id=catalog_id,
+        auction_house_id=house_id,
+        lot_id=lot.lot_id,
+        title=lot.title,
+        sold_at=lot.sold_at,
+        hammer=lot.hammer,
+        currency=lot.currency,
+        url=lot.url,
+    )
