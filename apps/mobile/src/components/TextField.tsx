@@ -10,10 +10,19 @@ type TextFieldProps = TextInputProps & {
   label: string;
   /** Set when a heading next to the field already shows `label`. */
   isLabelHidden?: boolean;
+  /** A unit shown inside the field, such as a currency symbol. */
+  prefix?: string;
   error?: string;
 };
 
-export function TextField({ label, isLabelHidden, error, style, ...props }: TextFieldProps) {
+export function TextField({
+  label,
+  isLabelHidden,
+  prefix,
+  error,
+  style,
+  ...props
+}: TextFieldProps) {
   const { colors, typography } = useAppTheme();
   const { isRtl } = useLocalizer();
   const [isFocused, setIsFocused] = useState(false);
@@ -22,32 +31,39 @@ export function TextField({ label, isLabelHidden, error, style, ...props }: Text
   return (
     <View style={styles.field}>
       {!isLabelHidden && <Text variant="section">{label}</Text>}
-      <TextInput
-        aria-label={label}
-        placeholderTextColor={colors.onSurfaceVariant}
-        cursorColor={colors.primary}
-        {...props}
-        onFocus={(event) => {
-          setIsFocused(true);
-          props.onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          props.onBlur?.(event);
-        }}
-        style={[
-          styles.input,
-          props.multiline && styles.multiline,
-          {
-            fontFamily: typography.body.fontFamily,
-            color: colors.onSurface,
-            borderColor: error ? colors.error : validBorderColor,
-            // Unlike Text, TextInput does not mirror its alignment.
-            textAlign: isRtl ? "right" : "left",
-          },
-          style,
-        ]}
-      />
+      <View style={[styles.box, { borderColor: error ? colors.error : validBorderColor }]}>
+        {prefix ? (
+          <Text color="onSurfaceVariant" style={styles.prefix}>
+            {prefix}
+          </Text>
+        ) : null}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.onSurfaceVariant}
+          cursorColor={colors.primary}
+          {...props}
+          onFocus={(event) => {
+            setIsFocused(true);
+            props.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            props.onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            prefix ? styles.prefixed : null,
+            props.multiline && styles.multiline,
+            {
+              fontFamily: typography.body.fontFamily,
+              color: colors.onSurface,
+              // Unlike Text, TextInput does not mirror its alignment.
+              textAlign: isRtl ? "right" : "left",
+            },
+            style,
+          ]}
+        />
+      </View>
       {error ? (
         <Text variant="caption" color="error" role="alert">
           {error}
@@ -59,6 +75,9 @@ export function TextField({ label, isLabelHidden, error, style, ...props }: Text
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  input: { minHeight: 48, padding: 12, borderWidth: 1, borderRadius: 12, fontSize: 16 },
+  box: { flexDirection: "row", alignItems: "center", borderWidth: 1, borderRadius: 12 },
+  prefix: { marginStart: 12, fontSize: 16 },
+  input: { flex: 1, minWidth: 0, minHeight: 46, padding: 12, fontSize: 16, outlineWidth: 0 },
+  prefixed: { paddingStart: 4 },
   multiline: { minHeight: 88, textAlignVertical: "top" },
 });

@@ -4,6 +4,7 @@ import { getLocales } from "expo-localization";
 import { emptyAdSlot } from "./ad-slot";
 import { phoneBackupFiles } from "./backup-files";
 import { unavailableBilling } from "./billing";
+import { createPhoneCameraPermission } from "./camera-permission";
 import { createPhoneConnectivity } from "./connectivity";
 import { phoneDocumentSharing } from "./document-sharing";
 import { createIdentifyClient } from "./identify-client";
@@ -20,6 +21,7 @@ export function createPhoneServices(apiUrl: string): Services {
     adSlot: emptyAdSlot,
     backupFiles: phoneBackupFiles,
     billing: unavailableBilling,
+    cameraPermission: createPhoneCameraPermission(),
     connectivity: createPhoneConnectivity(),
     deviceLocales: getLocales(),
     documentSharing: phoneDocumentSharing,

@@ -3,6 +3,7 @@ import type { DeviceLocale } from "@/lib/i18n/languages";
 import type { AdSlot } from "./ad-slot";
 import type { BackupFiles } from "./backup-files";
 import type { Billing } from "./billing";
+import type { CameraPermission } from "./camera-permission";
 import type { Connectivity } from "./connectivity";
 import type { DocumentSharing } from "./document-sharing";
 import type { IdentifyClient } from "./identify-client";
@@ -19,6 +20,7 @@ export type Services = {
   adSlot: AdSlot;
   backupFiles: BackupFiles;
   billing: Billing;
+  cameraPermission: CameraPermission;
   connectivity: Connectivity;
   deviceLocales: DeviceLocale[];
   documentSharing: DocumentSharing;

@@ -21,6 +21,8 @@ export type Formatters = {
   /** Formats 0.16 as "16%". */
   formatPercent: (ratio: number, maximumFractionDigits?: number) => string;
   formatMoney: (money: Money, minorUnits?: MinorUnitDisplay) => string;
+  /** Returns "£" for GBP, or the code where the locale has no symbol. */
+  getCurrencySymbol: (currency: string) => string;
   /** A string is ISO 8601; one without a time is a local calendar date. */
   formatDate: (date: Date | string, style?: DateStyle) => string;
 };
@@ -72,6 +74,13 @@ export function createFormatters(locale: string, isRtl: boolean): Formatters {
         maximumFractionDigits: digitCount,
       });
     },
+    // Hermes has no formatToParts on iOS, so the symbol is what surrounds a formatted 0.
+    getCurrencySymbol: (currency) =>
+      getNumberFormat({ style: "currency", currency, minimumFractionDigits: 0 })
+        .format(0)
+        .replace(DIRECTION_MARKS, "")
+        .replace("0", "")
+        .trim(),
     formatDate: (date, style = "full") =>
       getDateFormat(DATE_STYLES[style]).format(typeof date === "string" ? parseISO(date) : date),
   };
