@@ -1,5 +1,9 @@
+import { Platform } from "react-native";
+
 import type { Services } from "@/services/services";
 
-export function createCollectionStandIns(services: Services, apiUrl: string): Partial<Services> {
-  return {};
+import { browserPhotoStore } from "../browser/browser-photo-store";
+
+export function createCollectionStandIns(services: Services): Partial<Services> {
+  return { photoStore: Platform.OS === "web" ? browserPhotoStore : services.photoStore };
 }

@@ -1,3 +1,5 @@
+import { createMemoryPhotoStore } from "@dev/fakes/memory-photo-store";
+
 export function createCollectionTestServices() {
-  return {};
+  return { photoStore: createMemoryPhotoStore() };
 }

@@ -1,0 +1,86 @@
+import { format } from "date-fns";
+import { createStore } from "zustand";
+
+import { createKeyedQueue } from "@/lib/async/keyed-queue";
+import { type CollectionValuePoint, collectionValuePointSchema } from "@/lib/collection/bottle";
+import { computeCollectionTotal, getSnapshotValue } from "@/lib/collection/collection-total";
+import { createRecordTable } from "@/services/record-table";
+import type { Services } from "@/services/services";
+
+import type { CollectionStore } from "./collection-store";
+import type { ExchangeRateStore } from "./exchange-rate-store";
+import type { SettingsStore } from "./settings-store";
+
+type ValuePointState = {
+  /** Oldest first, one per day. */
+  points: CollectionValuePoint[];
+  load: () => Promise<void>;
+  /** Stores the current total as today's point, unless that total would be incomplete. */
+  recordValuePoint: () => Promise<void>;
+  /** Adds the points of days that have none. */
+  restorePoints: (points: CollectionValuePoint[]) => Promise<void>;
+};
+
+type SourceStores = {
+  collection: CollectionStore;
+  exchangeRates: ExchangeRateStore;
+  settings: SettingsStore;
+};
+
+export function createValuePointStore(
+  { storage }: Pick<Services, "storage">,
+  { collection, exchangeRates, settings }: SourceStores,
+) {
+  const table = createRecordTable(storage, "value-point", collectionValuePointSchema);
+  const enqueueTask = createKeyedQueue();
+
+  return createStore<ValuePointState>((set, get) => {
+    function publishPoints(newPoints: CollectionValuePoint[]): void {
+      const points = new Map([...get().points, ...newPoints].map((point) => [point.date, point]));
+      set({
+        points: [...points.values()].sort((left, right) => (left.date < right.date ? -1 : 1)),
+      });
+    }
+
+    return {
+      points: [],
+      load: async () => publishPoints((await table.readAll()).values),
+
+      recordValuePoint: async () => {
+        const { status, unreadableCount, records } = collection.getState();
+        if (status !== "loaded" || unreadableCount > 0) return;
+        // The chart starts with the first bottle, not at 0 on the day of installation.
+        if (records.length === 0 && get().points.length === 0) return;
+
+        const { currency } = settings.getState();
+        const { unitsPerEuro } = exchangeRates.getState();
+        const { total, lines } = computeCollectionTotal(records, currency, unitsPerEuro);
+        const isRateMissing = lines.some(
+          (line) => !line.unitValue && getSnapshotValue(line.record),
+        );
+        if (isRateMissing) return;
+
+        const point = { date: format(new Date(), "yyyy-MM-dd"), total: total.amount, currency };
+        await enqueueTask(point.date, () => table.write(point.date, point));
+        publishPoints([point]);
+      },
+
+      restorePoints: async (points) => {
+        const addedPoints: CollectionValuePoint[] = [];
+        try {
+          for (const point of points) {
+            await enqueueTask(point.date, async () => {
+              if ((await table.read(point.date)).status === "valid") return;
+              await table.write(point.date, point);
+              addedPoints.push(point);
+            });
+          }
+        } finally {
+          publishPoints(addedPoints);
+        }
+      },
+    };
+  });
+}
+
+export type ValuePointStore = ReturnType<typeof createValuePointStore>;
