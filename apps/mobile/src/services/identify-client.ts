@@ -1,5 +1,36 @@
-export type IdentifyClient = object;
+import type { IdentifyResult, Match } from "@/lib/api/types";
 
-export function createIdentifyClient(apiUrl: string): IdentifyClient {
-  return {};
+import { createHttpClient } from "./http-client";
+
+const IDENTIFY_TIMEOUT_MS = 20_000;
+
+export const MAX_QUERY_LENGTH = 200;
+
+export type IdentifyClient = {
+  identifyPhoto: (photoUri: string, signal?: AbortSignal) => Promise<Match[]>;
+  searchByName: (query: string, signal?: AbortSignal) => Promise<Match[]>;
+};
+
+/** React Native's FormData streams the file at `uri`; the DOM types know only Blob. */
+async function createFilePart(uri: string): Promise<Blob> {
+  return { uri, name: "photo.jpg", type: "image/jpeg" } as unknown as Blob;
+}
+
+export function createIdentifyClient(
+  apiUrl: string,
+  createPhotoPart: (uri: string) => Promise<Blob> = createFilePart,
+): IdentifyClient {
+  const http = createHttpClient(apiUrl, IDENTIFY_TIMEOUT_MS);
+
+  async function fetchMatches(field: string, value: Blob | string, signal?: AbortSignal) {
+    const form = new FormData();
+    form.append(field, value);
+    return (await http.post<IdentifyResult>("/identify", form, { signal })).data.matches;
+  }
+
+  return {
+    identifyPhoto: async (photoUri, signal) =>
+      fetchMatches("photo", await createPhotoPart(photoUri), signal),
+    searchByName: (query, signal) => fetchMatches("query", query, signal),
+  };
 }

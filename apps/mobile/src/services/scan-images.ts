@@ -1,3 +1,52 @@
-export type ScanImages = object;
+import { Directory, File, Paths } from "expo-file-system";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { launchImageLibraryAsync } from "expo-image-picker";
 
-export const phoneScanImages: ScanImages = {};
+import { getUploadSize } from "@/lib/scan/upload-size";
+
+const JPEG_QUALITY = 0.85;
+/** Where expo-camera, expo-image-picker and expo-image-manipulator write their files. */
+const CACHE_DIRECTORY_NAMES = ["Camera", "ImagePicker", "ImageManipulator"];
+
+/** The temporary image files of a scan. */
+export type ScanImages = {
+  /** Resolves to a temporary copy of the chosen photo, or to null if the user cancels. */
+  pickImage: () => Promise<string | null>;
+  /** Writes a downscaled JPEG without the source's metadata, and resolves to its URI. */
+  resizeImage: (sourceUri: string) => Promise<string>;
+  deleteImage: (uri: string) => Promise<void>;
+  /** Deletes the images of scans that an exit of the app interrupted. */
+  deleteLeftovers: () => Promise<void>;
+};
+
+export const phoneScanImages: ScanImages = {
+  pickImage: async () => {
+    const { assets } = await launchImageLibraryAsync({ mediaTypes: "images" });
+    return assets?.[0]?.uri ?? null;
+  },
+
+  resizeImage: async (sourceUri) => {
+    const context = ImageManipulator.manipulate(sourceUri);
+    // Only the decoded image has its dimensions after the EXIF rotation.
+    const source = await context.renderAsync();
+    const resized = await context.resize(getUploadSize(source)).renderAsync();
+    try {
+      return (await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+    } finally {
+      // A 12-megapixel bitmap holds 48 MB, which would otherwise wait for garbage collection.
+      for (const sharedObject of [context, source, resized]) sharedObject.release();
+    }
+  },
+
+  deleteImage: async (uri) => {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+
+  deleteLeftovers: async () => {
+    for (const name of CACHE_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.list().forEach((entry) => entry.delete());
+    }
+  },
+};

@@ -3,6 +3,8 @@ import { format, subMonths } from "date-fns";
 import type { RetailSource, Sale, Valuation } from "@/lib/api/types";
 
 export const WINDOW_MONTHS = 24;
+/** An estimate from fewer sales is thin. */
+export const MIN_RELIABLE_SALES_COUNT = 3;
 
 /** What a value card shows. A stored ValueSnapshot adds its ids to these fields. */
 export type ValueEstimate = {

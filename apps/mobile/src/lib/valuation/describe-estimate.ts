@@ -1,0 +1,31 @@
+import type { Localizer } from "@/lib/i18n/localizer";
+
+import type { ValueEstimate } from "./value-estimate";
+
+/** Returns the line below the price: what the figure is based on. */
+export function describePriceBasis(estimate: ValueEstimate, { t, formatDate }: Localizer): string {
+  const { kind, salesCount, windowMonths, retailSource } = estimate;
+  if (kind === "auction") {
+    return [
+      t("valueCard.salesCount", { count: salesCount }),
+      t("valueCard.window", { count: windowMonths }),
+      t("valueCard.hammerPrice"),
+    ].join(" · ");
+  }
+  if (!retailSource) return "";
+  return [
+    retailSource.market,
+    formatDate(retailSource.date, "monthYear"),
+    t(retailSource.includesTax ? "valueCard.includesTax" : "valueCard.excludesTax"),
+  ].join(" · ");
+}
+
+/** Returns the sentences that name the price's sources and the bottle that it applies to. */
+export function describePriceTerms(
+  { sourceNames, volumeMl }: ValueEstimate,
+  { t, formatNumber }: Localizer,
+): string[] {
+  const condition = t("valueCard.condition", { volume: formatNumber(volumeMl) });
+  if (sourceNames.length === 0) return [condition];
+  return [t("valueCard.source", { names: sourceNames.join(", ") }), condition];
+}
