@@ -50,12 +50,12 @@ def _choose_sale_counts(
     if price_pounds < MIN_TRADED_PRICE_POUNDS:
         return 0, 0
     if bottling.prior >= COMMON_PRIOR:
-        return generator.randint(18, 32), generator.randint(18, 26)
+        return generator.randint(14, 24), generator.randint(14, 20)
     count_weights = {
-        (generator.randint(3, 8), generator.randint(2, 5)): 70,
-        (1, 0): 10,
+        (generator.randint(2, 2 * bottling.prior + 1), generator.randint(1, 3)): 60,
+        (1, 0): 15,
         (0, generator.randint(2, 4)): 10,
-        (0, 0): 10,
+        (0, 0): 15,
     }
     return generator.choices(list(count_weights), list(count_weights.values()))[0]
 

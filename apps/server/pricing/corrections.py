@@ -1,10 +1,10 @@
-"""An operator's decisions about single lots."""
+"""An operator's decisions about single lots and shelf prices."""
 
 from django.db import transaction
 
 from catalog.models import Bottling
 from catalog.services import lock_catalog
-from pricing.models import AuctionHouse, LotCorrection
+from pricing.models import AuctionHouse, LotCorrection, RetailExclusion
 
 
 @transaction.atomic
@@ -25,4 +25,20 @@ def correct_lot(house: AuctionHouse, lot_id: str, bottling: Bottling | None) -> 
 def delete_correction(house: AuctionHouse, lot_id: str) -> bool:
     """Return whether the lot had a correction."""
     deleted_count, _ = LotCorrection.objects.filter(auction_house=house, lot_id=lot_id).delete()
+    return deleted_count > 0
+
+
+@transaction.atomic
+def exclude_retail_prices(bottling: Bottling, source: str) -> int:
+    """Delete and block the source's prices for `bottling`. Return how many were stored."""
+    lock_catalog()
+    deleted_count, _ = bottling.retail_prices.filter(source=source).delete()
+    if deleted_count:
+        RetailExclusion.objects.get_or_create(bottling=bottling, source=source)
+    return deleted_count
+
+
+def delete_retail_exclusion(bottling: Bottling, source: str) -> bool:
+    """Return whether the exclusion existed."""
+    deleted_count, _ = bottling.retail_exclusions.filter(source=source).delete()
     return deleted_count > 0

@@ -88,6 +88,23 @@ class RetailPrice(models.Model):
         return f"{self.bottling_id} at {self.source} on {self.date}"
 
 
+class RetailExclusion(models.Model):
+    """An operator's decision that a source's price for a bottling is wrong."""
+
+    bottling = models.ForeignKey(
+        Bottling, on_delete=models.PROTECT, related_name="retail_exclusions", db_index=False
+    )
+    source = models.TextField()
+
+    class Meta:
+        constraints = [
+            models.UniqueConstraint(fields=["bottling", "source"], name="retail_exclusion_unique")
+        ]
+
+    def __str__(self) -> str:
+        return f"{self.bottling_id} at {self.source}"
+
+
 class ExchangeRate(models.Model):
     """A currency's newest ECB reference rate; no conversion uses an older one."""
 

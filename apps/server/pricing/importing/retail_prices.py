@@ -1,25 +1,21 @@
 """Attaches the products of a price list to existing bottlings, and stores their prices."""
 
 import datetime
-import re
 from collections import Counter, defaultdict
-from functools import cached_property
 from typing import NamedTuple
 
 from django.db import transaction
 
-from catalog.models import Bottling, BottlingAlias
-from catalog.resolution import BottlingResolver, Status
+from catalog.resolution import Status
 from catalog.services import lock_catalog
-from pricing.importing.errors import InvalidCellError, InvalidRowError
+from pricing.importing.errors import InvalidRowError
 from pricing.importing.outcomes import OutcomeListener, RowOutcome
 from pricing.importing.price_lists import ExcludedProductError, PriceList, Product
+from pricing.importing.product_matcher import ProductMatcher
 from pricing.models import RetailPrice
 
 # A list sells one whisky at similar prices under several codes, such as 700 and 750 ml.
 MAX_DUPLICATE_PRICE_RATIO = 1.25
-# At auction a bottle counts with or without extras, but a shop prices the pack on its own.
-GIFT_PACK = re.compile(r"\b(?:gift|vap|pack|set|glass(?:es)?|gls|flask)\b|\bw/", re.IGNORECASE)
 
 
 class PriceKey(NamedTuple):
@@ -35,7 +31,7 @@ def import_retail_prices(
 ) -> Counter[str]:
     """Pass each row's outcome to `listener`, and return the counts of changes to stored prices."""
     lock_catalog()
-    matcher = _ProductMatcher()
+    matcher = ProductMatcher()
     products_by_key: defaultdict[PriceKey, dict[int, Product]] = defaultdict(dict)
     for row in price_list.rows:
         name = row.cells.get(price_list.name_column, "")
@@ -63,35 +59,6 @@ def import_retail_prices(
         for row_number, product in products_by_row.items():
             listener(RowOutcome(row_number, product.name, status, matched_id, reason))
     return _save_prices(chosen_products, overwrite=overwrite)
-
-
-class _ProductMatcher:
-    def __init__(self) -> None:
-        self._age_by_id = dict(Bottling.objects.values_list("id", "age_years"))
-        self._current_id_by_merged_id = dict(BottlingAlias.objects.values_list("id", "bottling_id"))
-
-    @cached_property
-    def _resolver(self) -> BottlingResolver:
-        return BottlingResolver(can_create=False)
-
-    def match_product(self, product: Product) -> str:
-        """Return the product's catalog id."""
-        if product.catalog_id:
-            catalog_id = self._current_id_by_merged_id.get(product.catalog_id, product.catalog_id)
-            if catalog_id not in self._age_by_id:
-                raise InvalidCellError("catalog_id", catalog_id, "is not in the catalog")
-            return catalog_id
-
-        if GIFT_PACK.search(product.name):
-            raise ExcludedProductError("gift pack")
-        abv = float(product.abv) if product.abv else None
-        resolution = self._resolver.resolve_title(product.name, size=product.size, abv=abv)
-        if resolution.catalog_id is None:
-            raise ExcludedProductError(resolution.reason)
-        age_years = self._age_by_id[resolution.catalog_id]
-        if product.age_years and age_years and product.age_years != age_years:
-            raise ExcludedProductError(f"another age: {product.age_years} years")
-        return resolution.catalog_id
 
 
 def _choose_product(products: list[Product]) -> Product | None:

@@ -1,12 +1,13 @@
 from datetime import date
 
 import pytest
-from django.core.management import CommandError
+from django.core.management import CommandError, call_command
 
 from catalog.models import Bottling
 from pricing.models import RetailPrice
 from tests.factories import create_bottling
 
+BC_SOURCE = "BC Liquor Distribution Branch"
 BC_HEADER = (
     "ITEM_SUBCATEGORY_NAME,ITEM_CLASS_NAME,PRODUCT_LONG_NAME,PRODUCT_LITRES_PER_CONTAINER,"
     "PRD_CONTAINER_PER_SELL_UNIT,PRODUCT_ALCOHOL_PERCENT,PRODUCT_PRICE"
@@ -175,3 +176,38 @@ def test_revised_list_replaces_the_price(import_prices):
     import_prices("bc", BC_HEADER, BC_ROW.replace("99.99", "89.99"))
 
     assert RetailPrice.objects.get().amount == 8_999
+
+
+def test_oregon_age_column_tells_siblings_apart(import_prices):
+    create_bottling("Ardbeg", abv=46)
+
+    import_prices("oregon", OREGON_HEADER, "2024-11-01,ARDBEG,SCOTCH,750 ML,92,10 YRS,Bottle,64.95")
+
+    assert RetailPrice.objects.get().bottling.age_years == 10
+
+
+def test_exclusion_deletes_the_price_and_survives_the_next_import(import_prices, bottling):
+    import_prices("bc", BC_HEADER, BC_ROW)
+    call_command("exclude_retail_price", BC_SOURCE, bottling.id)
+
+    (outcome,) = import_prices("bc", BC_HEADER, BC_ROW)
+
+    assert outcome["reason"] == "excluded by the operator"
+    assert not RetailPrice.objects.exists()
+
+
+def test_reset_exclusion_lets_the_next_import_store_the_price(import_prices, bottling):
+    import_prices("bc", BC_HEADER, BC_ROW)
+    call_command("exclude_retail_price", BC_SOURCE, bottling.id)
+    call_command("exclude_retail_price", BC_SOURCE, bottling.id, "--reset")
+
+    import_prices("bc", BC_HEADER, BC_ROW)
+
+    assert RetailPrice.objects.exists()
+
+
+def test_exclusion_of_an_unknown_source_names_the_stored_ones(import_prices, bottling):
+    import_prices("bc", BC_HEADER, BC_ROW)
+
+    with pytest.raises(CommandError, match=BC_SOURCE):
+        call_command("exclude_retail_price", "BC", bottling.id)
