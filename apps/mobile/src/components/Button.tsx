@@ -13,6 +13,7 @@ const VARIANTS = {
   filled: { content: "onPrimary", background: "primary" },
   tonal: { content: "onPrimaryContainer", background: "primaryContainer" },
   outlined: { content: "primary", border: "outline" },
+  filledOnDark: { content: "summaryStart", background: "amber" },
   outlinedOnDark: { content: "onSummary", border: "onSummaryVariant" },
   text: { content: "primary" },
   destructive: { content: "onError", background: "error" },
