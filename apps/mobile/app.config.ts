@@ -1,16 +1,23 @@
-import type { ExpoConfig } from "expo/config";
+import "tsx/cjs";
 
-const config: ExpoConfig = {
-  name: "Dramworth",
-  slug: "dramworth",
-  scheme: "dramworth",
-  version: "1.0.0",
-  orientation: "portrait",
-  userInterfaceStyle: "automatic",
-  platforms: ["ios", "android"],
-  ios: { bundleIdentifier: "app.dramworth" },
-  android: { package: "app.dramworth" },
-  plugins: ["expo-router"],
-};
+import { z } from "zod";
 
-export default config;
+import { createAppConfig } from "./config/create-app-config";
+import { withHttpsOnly } from "./plugins/with-https-only";
+
+// The bundler inlines this variable, so a wrong value cannot be corrected after the build.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!z.url({ protocol: /^https$/ }).safeParse(apiUrl).success) {
+  throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL, but is ${JSON.stringify(apiUrl)}`);
+}
+
+export default withHttpsOnly(
+  createAppConfig({
+    name: "Dramworth",
+    slug: "dramworth",
+    applicationId: "app.dramworth",
+    assetDirectory: "./assets",
+    platforms: ["ios", "android"],
+    allowsLocalHttp: false,
+  }),
+);

@@ -1,13 +1,12 @@
-import type { ExpoConfig } from "expo/config";
+import "tsx/cjs";
 
-const config: ExpoConfig = {
+import { createAppConfig } from "../config/create-app-config";
+
+export default createAppConfig({
   name: "Dramworth Dev",
   slug: "dramworth-dev",
-  scheme: "dramworth-dev",
-  version: "1.0.0",
-  orientation: "portrait",
-  userInterfaceStyle: "automatic",
+  applicationId: "app.dramworth.dev",
+  assetDirectory: "../assets",
   platforms: ["ios", "android", "web"],
-};
-
-export default config;
+  allowsLocalHttp: true,
+});
