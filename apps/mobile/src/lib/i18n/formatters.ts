@@ -23,10 +23,13 @@ export type Formatters = {
   formatMoney: (money: Money, minorUnits?: MinorUnitDisplay) => string;
   /** Returns "£" for GBP, or the code where the locale has no symbol. */
   getCurrencySymbol: (currency: string) => string;
+  /** Formats "GBP" as "GBP £", or as the code alone when the locale has no symbol for it. */
+  formatCurrency: (currency: string) => string;
   /** A string is ISO 8601; one without a time is a local calendar date. */
   formatDate: (date: Date | string, style?: DateStyle) => string;
 };
 
+const NO_FRACTION = { minimumFractionDigits: 0, maximumFractionDigits: 0 };
 const DIRECTION_MARKS = /[\u200e\u200f\u061c]/g;
 
 function isolateLeftToRight(text: string): string {
@@ -81,6 +84,13 @@ export function createFormatters(locale: string, isRtl: boolean): Formatters {
         .replace(DIRECTION_MARKS, "")
         .replace("0", "")
         .trim(),
+    formatCurrency: (currency) => {
+      // Hermes on iOS has no formatToParts, so the symbol is what remains of a formatted zero.
+      const zero = getNumberFormat({ style: "currency", currency, ...NO_FRACTION }).format(0);
+      const symbol = zero.replace(DIRECTION_MARKS, "").replace("0", "").trim();
+      const label = symbol === currency ? currency : `${currency} ${symbol}`;
+      return isRtl ? isolateLeftToRight(label) : label;
+    },
     formatDate: (date, style = "full") =>
       getDateFormat(DATE_STYLES[style]).format(typeof date === "string" ? parseISO(date) : date),
   };

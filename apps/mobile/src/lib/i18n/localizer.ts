@@ -20,8 +20,17 @@ export function createLocalizer(language: Language, locale: string = language): 
   const i18n = new I18n(MESSAGES, { locale: language, enableFallback: true });
   i18n.pluralization.register(language, (_i18n, count) => [PLURAL_RULES[language](count), "other"]);
   const { isRtl } = LANGUAGES[language];
+  const formatters = createFormatters(locale, isRtl);
+
+  // `count` must be a number to select a plural form, so its digits are grouped afterwards.
+  const { interpolate } = i18n;
+  i18n.interpolate = (instance, message, { count, ...values }) => {
+    const countText = typeof count === "number" ? formatters.formatNumber(count) : count;
+    return interpolate(instance, message, { ...values, count: countText as never });
+  };
+
   return {
-    ...createFormatters(locale, isRtl),
+    ...formatters,
     language,
     locale,
     isRtl,

@@ -1,0 +1,68 @@
+import { Fragment } from "react";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
+
+import { Card } from "@/components/Card";
+import { Icon } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+
+export type Option<Value> = {
+  value: Value;
+  title: string;
+  detail?: string;
+  /** The language of `title`, when it differs from the app's. */
+  language?: string;
+};
+
+type OptionListProps<Value> = {
+  label: string;
+  options: Option<Value>[];
+  value: Value;
+  onSelect: (value: Value) => void;
+};
+
+/** A card of mutually exclusive options. */
+export function OptionList<Value extends string>({
+  label,
+  options,
+  value,
+  onSelect,
+}: OptionListProps<Value>) {
+  return (
+    <Card hasRows>
+      <View role="radiogroup" aria-label={label}>
+        {options.map((option, index) => {
+          const isSelected = option.value === value;
+          return (
+            <Fragment key={option.value}>
+              {index > 0 && <Divider />}
+              <Touchable
+                role="radio"
+                aria-checked={isSelected}
+                accessibilityLanguage={option.language}
+                onPress={() => onSelect(option.value)}
+                style={styles.row}
+              >
+                <Icon
+                  name={isSelected ? "check-circle" : "circle-outline"}
+                  size={22}
+                  color={isSelected ? "primary" : "outline"}
+                />
+                <Text variant={isSelected ? "strong" : "body"} style={styles.title}>
+                  {option.title}
+                </Text>
+                {option.detail ? <Text variant="secondary">{option.detail}</Text> : null}
+              </Touchable>
+            </Fragment>
+          );
+        })}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 52, flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 8 },
+  title: { flex: 1 },
+});

@@ -1,0 +1,33 @@
+import type { PropsWithChildren } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/Card";
+import type { IconName } from "@/components/Icon";
+import { IconCircle } from "@/components/IconCircle";
+import { Text } from "@/components/Text";
+
+/** `children` are the topic's controls. */
+type TopicCardProps = PropsWithChildren<{ icon: IconName; title: string; message: string }>;
+
+export function TopicCard({ icon, title, message, children }: TopicCardProps) {
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <IconCircle name={icon} />
+        <View style={styles.texts}>
+          <Text variant="strong" role="heading">
+            {title}
+          </Text>
+          <Text variant="secondary">{message}</Text>
+        </View>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 16 },
+  header: { flexDirection: "row", alignItems: "flex-start", gap: 12 },
+  texts: { flex: 1, gap: 2 },
+});
