@@ -1,3 +1,4 @@
+import { joinFacts } from "@/lib/collection/bottle-name";
 import type { Localizer } from "@/lib/i18n/localizer";
 
 import type { ValueEstimate } from "./value-estimate";
@@ -6,18 +7,18 @@ import type { ValueEstimate } from "./value-estimate";
 export function describePriceBasis(estimate: ValueEstimate, { t, formatDate }: Localizer): string {
   const { kind, salesCount, windowMonths, retailSource } = estimate;
   if (kind === "auction") {
-    return [
+    return joinFacts([
       t("valueCard.salesCount", { count: salesCount }),
       t("valueCard.window", { count: windowMonths }),
       t("valueCard.hammerPrice"),
-    ].join(" · ");
+    ]);
   }
   if (!retailSource) return "";
-  return [
+  return joinFacts([
     retailSource.market,
     formatDate(retailSource.date, "monthYear"),
     t(retailSource.includesTax ? "valueCard.includesTax" : "valueCard.excludesTax"),
-  ].join(" · ");
+  ]);
 }
 
 /** Returns the sentences that name the price's sources and the bottle that it applies to. */

@@ -1,0 +1,58 @@
+import { useRouter } from "expo-router";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
+
+import { Icon } from "@/components/Icon";
+import { Notice } from "@/components/Notice";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { useDisplayMoney } from "@/hooks/use-display-money";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { MIN_TOUCH_SIZE } from "@/lib/theme/theme";
+import { MIN_RELIABLE_SALES_COUNT, type ValueEstimate } from "@/lib/valuation/value-estimate";
+
+import { PriceRange } from "./PriceRange";
+
+type AuctionEvidenceProps = { estimate: ValueEstimate; catalogId: string | null };
+
+/** The range of the sales behind an auction price, and the way to their list. */
+export function AuctionEvidence({ estimate, catalogId }: AuctionEvidenceProps) {
+  const { t, formatDate, formatMoney } = useLocalizer();
+  const toDisplayMoney = useDisplayMoney();
+  const router = useRouter();
+  const { low, typical, high, latestSale, salesCount, currency } = estimate;
+  const toMoney = (amount: number) => toDisplayMoney({ amount, currency });
+
+  return (
+    <>
+      {low !== null && typical !== null && high !== null && salesCount > 1 && (
+        <PriceRange low={toMoney(low)} typical={toMoney(typical)} high={toMoney(high)} />
+      )}
+      {salesCount < MIN_RELIABLE_SALES_COUNT && (
+        <Notice icon="information-outline" message={t("valueCard.thinEstimate")} />
+      )}
+      {latestSale && catalogId !== null && (
+        <View style={styles.latestSale}>
+          <Divider />
+          <Touchable
+            accessibilityHint={t("valueCard.seeSales")}
+            onPress={() => router.push({ pathname: "/sales", params: { catalogId } })}
+            style={styles.row}
+          >
+            <Text variant="secondary" style={styles.label}>
+              {t("valueCard.latestSale")} · {formatDate(latestSale.soldAt)}
+            </Text>
+            <Text variant="section">{formatMoney(toMoney(latestSale.hammer))}</Text>
+            <Icon name="chevron-right" size={20} />
+          </Touchable>
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  latestSale: { marginTop: 4, marginBottom: -4 },
+  row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 4 },
+  label: { flex: 1 },
+});
