@@ -9,6 +9,7 @@ from catalog.attributes.age import NUMBER_WORDS
 AMERICAN_COUNTRY = "United States"
 CASK_STRENGTH = "caskstrength"
 LIMITED = "limited"
+FEIS_ILE = "feisile"
 UNCHILLFILTERED = "unchillfiltered"
 
 
@@ -18,7 +19,7 @@ def _split_words(words: str) -> frozenset[str]:
 
 _FILLER_WORDS = _split_words(
     """a an and the of in by from for with de du la ex no nr number release bottling
-    bottled bottle whisky whiskey whiskie co company ltd distilled distilling vintage aged year
+    bottled bottle whisky whiskey whiskie distilled distilling vintage aged year
     yo yr nas official ob proof s"""
 )
 _CASK_WORDS = _split_words("cask barrel oak wood finish matured hogshead butt")
@@ -46,6 +47,7 @@ _PHRASE_REPLACEMENTS = {
     r"bottled in bond": "bonded",
     r"(?:diageo )?special releases?": "specialrelease",
     r"pedro ximenez": "px",
+    r"feis ile": FEIS_ILE,
     r"de luxe": "deluxe",
     r"hand ?fill(?:ed)?": "handfilled",
     r"(?:non|un) ?chill ?filtered": UNCHILLFILTERED,
@@ -57,15 +59,18 @@ _PHRASE_PATTERN = re.compile(rf"\b(?:{'|'.join(f'({key})' for key in _PHRASE_REP
 _REPLACEMENTS_BY_GROUP = dict(enumerate(_PHRASE_REPLACEMENTS.values(), 1))
 
 _ORDINAL_WORDS = "first second third fourth fifth sixth seventh eighth ninth tenth"
-_ROMAN_NUMERALS = {"ii": 2, "iii": 3, "iv": 4, "vi": 6, "vii": 7, "viii": 8, "ix": 9}
+_ROMAN_NUMERALS = "i ii iii iv v vi vii viii ix"
 _SYNONYMS = {
-    **{word: str(number) for word, number in (NUMBER_WORDS | _ROMAN_NUMERALS).items()},
+    **{word: str(number) for word, number in NUMBER_WORDS.items()},
+    **{word: str(number) for number, word in enumerate(_ROMAN_NUMERALS.split(), 1)},
     **{word: str(number) for number, word in enumerate(_ORDINAL_WORDS.split(), 1)},
     "anniv": "anniversary",
     "bbl": "barrel",
     "bib": "bonded",
     "blended": "blend",
     "bond": "bonded",
+    "co": "company",
+    "ltd": LIMITED,
     "brbn": "bourbon",
     "brl": "barrel",
     "cs": CASK_STRENGTH,

@@ -1,4 +1,4 @@
-"""The batch: "Batch #38", "Batch No. 006", "Batch A120"."""
+"""The batch: "Batch #38", "Batch No. 006", "Batch A120", Booker's "#2022-02"."""
 
 import re
 
@@ -8,13 +8,15 @@ _BATCH_PATTERN = re.compile(
     r"(?P<small>small[ -]*)?batch[\s:]*(?P<marker>(?:n[o°]|nr|number)\b[.:]?\s*#?|no(?=\d)|#)?\s*"
     r"(?P<code>[a-z]{0,3}\d{1,6}[a-z]?(?:[-./]\d{1,4}[a-z]?)*)(?![a-z\d])"
 )
+_DATED_BATCH_PATTERN = re.compile(r"#(?P<code>20\d\d-(?:0\d|[a-z]{2}))\b")
 _YEAR_PATTERN = re.compile(r"(?:19|20)\d\d")
 
 
 def extract_batch(text: WorkingText) -> str | None:
     """Return the batch code in upper case without leading zeros."""
-    if "batch" not in text.folded:
-        return None
+    if match := _DATED_BATCH_PATTERN.search(text.folded):
+        text.consume_match(match, "batch")
+        return match["code"].upper()
     for match in _BATCH_PATTERN.finditer(text.folded):
         # In "Small Batch 2018" and "Small Batch 1792" the number is no batch.
         if not match["marker"] and (match["small"] or _YEAR_PATTERN.fullmatch(match["code"])):

@@ -9,8 +9,10 @@ from catalog.data_files import DATA_DIRECTORY, read_data_rows
 from catalog.phrase_index import PhraseIndex
 from catalog.text import find_tokens
 
-BOTTLER_COLUMNS = ("name", "aliases", "series")
+BOTTLER_COLUMNS = ("name", "aliases", "series", "is_retailer")
 
+_CUSTOMER_BEFORE_PATTERN = re.compile(r" / |\b(?:for|to|selected by|imported by)\s*(?:the\s*)?$")
+_CUSTOMER_AFTER_PATTERN = re.compile(r"\s*exclusive")
 _COMPANY_SUFFIX_PATTERN = re.compile(
     r"(?:[ ,]*(?:(?:scotch )?(?:whisky )?(?:(?:&|and) )?(?:co|company)|ltd|limited(?! [er]))\b\.?)+"
 )
@@ -20,16 +22,19 @@ _COMPANY_SUFFIX_PATTERN = re.compile(
 class Bottler:
     name: str | None = None
     series: str | None = None
+    is_retailer: bool = False
 
 
 def extract_bottler(text: WorkingText) -> Bottler:
-    """Return the first bottler that `text` names. A later one is a shop or an importer."""
+    """Return the first bottler that `text` names, and a retailer only if it names no other."""
     tokens = find_tokens(text.folded)
     name = series = None
-    matches = list(_get_bottler_index().find_phrases([token for token, _, _ in tokens]))
-    for match in matches:
+    matches = _get_bottler_index().find_phrases([token for token, _, _ in tokens])
+    for match in sorted(matches, key=lambda match: match.value.is_retailer):
         start, end = tokens[match.start][1], tokens[match.end - 1][2]
         if name not in (None, match.value.name):
+            continue
+        if match.value.is_retailer and _is_customer(text.folded, start, end):
             continue
         name = match.value.name
         series = series or match.value.series
@@ -39,12 +44,21 @@ def extract_bottler(text: WorkingText) -> Bottler:
     return Bottler(name, series)
 
 
+def _is_customer(folded_text: str, start: int, end: int) -> bool:
+    """Return whether the retailer named at this span had the bottling made by someone else."""
+    return bool(
+        _CUSTOMER_BEFORE_PATTERN.search(folded_text, 0, start)
+        or _CUSTOMER_AFTER_PATTERN.match(folded_text, end)
+    )
+
+
 @cache
 def _get_bottler_index() -> PhraseIndex[Bottler]:
     index = PhraseIndex[Bottler]()
     for row in read_data_rows(DATA_DIRECTORY, "bottlers.csv", BOTTLER_COLUMNS):
         name = row.cells["name"]
-        phrases = {phrase: Bottler(name) for phrase in [name, *row.get_list("aliases")]}
+        company = Bottler(name, is_retailer=row.cells["is_retailer"] == "yes")
+        phrases = dict.fromkeys([name, *row.get_list("aliases")], company)
         phrases |= {series: Bottler(name, series) for series in row.get_list("series")}
         for phrase, bottler in phrases.items():
             index.add_phrase(phrase, bottler)

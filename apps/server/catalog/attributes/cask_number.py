@@ -12,12 +12,19 @@ _BOTTLE_NUMBER_PATTERN = re.compile(
     rf"\b(?:bottle|decanter)\s*{_NUMBER_MARKER}\s*\d+(?:\s*(?:of|/)\s*\d[\d,]*)?"
     r"|\b(?:bottle\s*)?(?:one|\d+) of (?:only )?\d[\d,]*(?: bottles)?\b|\bbottle \d+(?:/\d+)?\b"
 )
-_MARKED_PATTERN = re.compile(rf"{_CASK}(?P<number>[\s:]*{_NUMBER_MARKER}\s*{_CODE})")
+# A vatting of several casks is identified by the first.
+_FURTHER_CODES = r"(?:(?:, | ?[&+] ?)#?(?!(?:19|20)\d\d\b)\d{3,9}(?![\d.]| ?(?:ml|bottles)))*"
+_MARKED_PATTERN = re.compile(
+    rf"{_CASK}(?P<number>[\s:]*(?:{_NUMBER_MARKER}\s*(?:cask )?)?{_NUMBER_MARKER}\s*{_CODE}"
+    rf"{_FURTHER_CODES})"
+)
 _UNMARKED_PATTERN = re.compile(
     rf"{_CASK}(?P<number> +(?!(?:19|20)\d\d\b)(?P<code>\d{{3,9}}))(?![a-z\d]|[.,]\d)"
 )
-_HASH_PATTERN = re.compile(rf"(?P<number>#\s*{_CODE})")
-_SINGLE_CASK_PATTERN = re.compile(rf"{_CASK}\b(?! strength| proof| finish)|#\s*\d{{3}}")
+_HASH_PATTERN = re.compile(rf"(?P<number>#\s*{_CODE}{_FURTHER_CODES})")
+_SINGLE_CASK_PATTERN = re.compile(
+    rf"{_CASK}\b(?! strength| proof| finish)|#\s*(?:\d{{3}}|[a-z]-\d)"
+)
 _EDITION_PATTERN = re.compile(r"(?:edition|release|series|project|chapter|exp)\s*$")
 
 

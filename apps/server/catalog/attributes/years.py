@@ -29,14 +29,16 @@ _ERA_PATTERN = re.compile(
     r"|\b(?:circa|ca?\.)\s*(?P<circa>(?:19|20)\d\d)\b)(?:\s*bottling)?"
 )
 _VINTAGE_PATTERNS = (
-    re.compile(rf"(?:distilled|distillation(?:\s*date)?|\bdist\.|\bd\.){_DATE}"),
+    re.compile(rf"(?:distilled|(?<!hand )filled|distillation(?:\s*date)?|\bdist\.|\bd\.){_DATE}"),
     re.compile(rf"vintage[ :]*{_YEAR}"),
-    re.compile(rf"{_YEAR} *vintage"),
+    re.compile(rf"{_YEAR} *vintage(?! reserve)"),
 )
 _BOTTLING_PATTERNS = (
     re.compile(rf"(?:bottled|bottling(?:\s*date)?|dumped|released|\bbot\.|\bb\.){_DATE}"),
     re.compile(rf"{_YEAR} *(?:release|edition|bottling)\b"),
-    re.compile(rf"(?:releases?|edition|feis\s*ile|festival)[ :]*{_YEAR}"),
+    # These keywords belong to the expression, so only the year is consumed.
+    re.compile(rf"(?:releases?|edition|feis\s*ile|festival)[ :]*(?P<consumed>{_YEAR})"),
+    re.compile(rf"(?P<consumed>{_YEAR}) *(?:special|limited) *(?:release|edition)"),
 )
 _YEAR_PATTERN = re.compile(_YEAR)
 
@@ -90,8 +92,7 @@ def _extract_year(
     for pattern in patterns:
         match = pattern.search(text.folded)
         if match and int(match["year"]) <= max_year:
-            # "Feis Ile" and "Festival" belong to the expression, so only their year is consumed.
-            start = match.start("year") if match[0].startswith("fe") else match.start()
-            text.consume_span(start, match.end(), attribute_name)
+            span = match.span("consumed") if "consumed" in pattern.groupindex else match.span()
+            text.consume_span(*span, attribute_name)
             return int(match["year"])
     return None

@@ -2,7 +2,7 @@
 
 from catalog.resolution.starter_entry import StarterEntry
 from catalog.resolution.title import Title
-from catalog.terms import CASK_STRENGTH, LIMITED, STYLE_TERMS, UNCHILLFILTERED
+from catalog.terms import CASK_STRENGTH, FEIS_ILE, LIMITED, STYLE_TERMS, UNCHILLFILTERED
 
 # Covers rounding and proof conversion: 45.7, 45.8 and 46% are one strength.
 ABV_TOLERANCE = 0.35
@@ -10,7 +10,9 @@ ABV_TOLERANCE = 0.35
 EXPORT_ABV_RANGE = (40, 43.5)
 MIN_CASK_STRENGTH_ABV = 52
 MIN_UNCHILLFILTERED_ABV = 46
-MAX_LIMITED_RELEASE_PRIOR = 2
+MAX_LIMITED_RELEASE_PRIOR = 3
+MAX_ONE_OFF_PRIOR = 2
+MIN_ONE_OFF_ABV = 47
 
 
 def is_same_abv(abv: float, other_abv: float) -> bool:
@@ -27,6 +29,16 @@ def agrees_in_abv(title: Title, entry: StarterEntry) -> bool:
     if entry_abv is None or not title.abv_options:
         return True
     return any(is_compatible_abv(abv, entry_abv) for abv in title.abv_options)
+
+
+def is_one_off(entry: StarterEntry) -> bool:
+    """Return whether the entry was bottled once, so that a title's year or age adds nothing.
+
+    A recurring release has a round strength, or none in the catalog because its batches vary.
+    """
+    abv = entry.bottling.abv or 0
+    is_rare = entry.bottling.prior <= MAX_ONE_OFF_PRIOR
+    return is_rare and abv > MIN_ONE_OFF_ABV and not (abv * 2).is_integer()
 
 
 def agrees_in_style(title: Title, entry: StarterEntry) -> bool:
@@ -51,6 +63,10 @@ def explains_terms(title: Title, entry: StarterEntry) -> bool:
         unexplained -= {UNCHILLFILTERED}
     if is_named and bottling.prior <= MAX_LIMITED_RELEASE_PRIOR:
         unexplained -= {LIMITED}
+    if entry.identity.terms.distinctive and (entry.release_year or is_one_off(entry)):
+        unexplained -= {FEIS_ILE}
+    if is_one_off(entry):
+        unexplained -= {CASK_STRENGTH, LIMITED}
     return not unexplained
 
 
@@ -70,6 +86,9 @@ def agrees_in_years(title: Title, entry: StarterEntry) -> bool:
     stated_years, known_years = title.identity.years, entry.identity.years
     if not stated_years:
         return not known_years
+    if not known_years:
+        is_named = bool(entry.identity.terms.distinctive)
+        return is_one_off(entry) and (is_named or not title.attributes.vintage)
     if stated_years.isdisjoint(known_years):
         return False
     if title.get_stated_vintage() == (entry.release_year or 0):

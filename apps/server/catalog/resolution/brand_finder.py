@@ -10,7 +10,11 @@ from catalog.resolution.outcomes import SkippedLotError, SkipReason
 from catalog.terms import build_terms
 from catalog.text import compact_text, find_tokens, fold_text
 
-_LIST_SEPARATOR_PATTERN = re.compile(r"(?:&|\+|\band) *(?:the *)?$")
+_UNDISCLOSED_PATTERN = re.compile(
+    r"(?:an? )?(?:(?:secret|unnamed) )?(?P<region>speyside|islay|orkney|highland|lowland)"
+    r"(?: single malt| distillery)?(?= [\d(])"
+)
+_LIST_SEPARATOR_PATTERN = re.compile(r"(?:&|\+|\band) *(?:the *)?$", re.IGNORECASE)
 
 
 @dataclass(frozen=True, slots=True)
@@ -41,17 +45,24 @@ class BrandFinder:
             title, matches, spans
         )
         if brand is None:
-            return None
+            return self._split_undisclosed_title(title, folded_title)
 
         has_own_name = False
         for match, (start, end) in zip(matches, spans, strict=True):
-            is_listed = _LIST_SEPARATOR_PATTERN.search(folded_title, 0, start)
-            if has_own_name and is_listed and " / " not in title[:start]:
+            if has_own_name and _is_second_bottle(title, start, end):
                 raise SkippedLotError(SkipReason.MULTIPLE_BOTTLES)
             if (match.value is brand and not has_own_name) or _is_parent(match.value, brand):
                 title = title[:start] + " " * (end - start) + title[end:]
             has_own_name |= match.value is brand
         return BrandedTitle(brand, title.strip())
+
+    def _split_undisclosed_title(self, title: str, folded_title: str) -> BrandedTitle | None:
+        """Handle an independent bottling that names a region in place of its distillery."""
+        match = _UNDISCLOSED_PATTERN.match(folded_title)
+        if match is None or parse_attributes(title).bottler is None:
+            return None
+        brand = self._brands_by_name.get(f"Undisclosed {match['region'].title()}")
+        return BrandedTitle(brand, title[match.end() :].strip()) if brand else None
 
     def _find_smws_brand(self, title: str, folded_title: str) -> Brand | None:
         if "smws" not in folded_title and "society" not in folded_title:
@@ -68,7 +79,9 @@ def _find_leading_brand(
         if prefix and _has_own_words(prefix, match.value):
             continue
         # "Suntory Yamazaki" and "Bruichladdich Octomore" start with the parent brand.
-        later_brands = (later.value for later in matches[index + 1 :])
+        later_brands = (later.value for later in matches[index + 1 : index + 2])
+        if " / " in title[: spans[min(index + 1, len(spans) - 1)][0]]:
+            return match.value
         return next(
             (brand for brand in later_brands if _is_parent(match.value, brand)), match.value
         )
@@ -81,6 +94,13 @@ def _has_own_words(prefix: str, brand: Brand) -> bool:
     if compact_text(brand.distillery) == "".join(words):
         return False
     return bool(build_terms(words, brand.country).distinctive)
+
+
+def _is_second_bottle(title: str, start: int, end: int) -> bool:
+    """Return whether the brand at this span is listed, as in "Ardbeg 10 & Laphroaig 10"."""
+    if not _LIST_SEPARATOR_PATTERN.search(title, 0, start) or " / " in title[:start]:
+        return False
+    return title[start:end] not in parse_attributes(title).sources.get("bottler", "")
 
 
 def _is_parent(parent: Brand, brand: Brand) -> bool:

@@ -118,8 +118,10 @@ def _build_candidate(
     is_same_cask = stated.cask_number is not None and stated.cask_number == known.cask_number
     is_age_omitted = stated.age_years is None and known.age_years is not None
     if stated.age_years not in (None, known.age_years):
-        is_age_unknown = known.age_years is None and entry.bottling.vintage in stated.years
-        if not (is_age_unknown and (is_same_cask or known.terms.distinctive)):
+        has_same_vintage = entry.bottling.vintage in stated.years
+        is_single_release = has_same_vintage or agreement.is_one_off(entry)
+        is_named = is_same_cask or known.terms.distinctive - COMMON_TERMS
+        if known.age_years or not (is_single_release and is_named):
             return None
     if is_same_cask and (stated.years or stated.bottler):
         return Candidate(entry, (2,), is_age_omitted)

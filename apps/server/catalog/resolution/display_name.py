@@ -20,11 +20,10 @@ _CATEGORY_PATTERN = re.compile(
 _BOURBON_PATTERN = re.compile(
     rf"\b(?:{_ORIGIN} )*bourbon(?: whiske?y)?\b(?! cask| barrel)", re.IGNORECASE
 )
-_SEPARATOR_PATTERN = re.compile(
-    rf"[{GAP}\x01-\x1f,;:()\[\]\"<>|]|(?<!\w)[-/.'#]+(?!\w)|(?<!\S)'(?=[^\W\d])|(?<!s)'(?!\S)"
-)
+_SEPARATOR_PATTERN = re.compile(rf"[{GAP}\x01-\x1f,;:()\[\]\"<>|]|(?<!\w)(?:[-/]+|[.'#]+(?!\w))")
+_QUOTED_PATTERN = re.compile(r"(?<!\w)'(.+?)'(?!\w)")
 _DANGLING_PATTERN = re.compile(
-    r"^(?:(?:and|&|by|for|in|of|distillery|edition$|release$)(?: |$))+"
+    r"^(?:(?:and|&|by|for|of|release)(?: |$))+"
     r"|(?:(?:^| )(?:and|&|by|for|in|of|the|from|with|bottled|bottling|distilled))+$",
     re.IGNORECASE,
 )
@@ -35,7 +34,7 @@ def clean_name(text: str, country: str) -> str:
     terms = build_terms(tokenize_text(text), country)
     if not terms.distinctive:
         return ""
-    name = _collapse_spaces(_SEPARATOR_PATTERN.sub(" ", text))
+    name = _collapse_spaces(_SEPARATOR_PATTERN.sub(" ", _QUOTED_PATTERN.sub(r"\1", text)))
     if country == AMERICAN_COUNTRY:
         name = _BOURBON_PATTERN.sub(" ", name)
     name = _collapse_spaces(_CATEGORY_PATTERN.sub(" ", name))

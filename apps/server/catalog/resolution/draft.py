@@ -8,13 +8,13 @@ from catalog.resolution.brand_matcher import Candidate, agrees_apart_from_abv
 from catalog.resolution.display_name import clean_name
 from catalog.resolution.starter_entry import StarterEntry
 from catalog.resolution.title import Title
-from catalog.terms import CASK_STRENGTH, Terms, build_terms
+from catalog.terms import CASK_STRENGTH, LIMITED, Terms, build_terms
 from catalog.text import tokenize_text
 
 IMPORTED_PRIOR = 1
 
 # An independent vintage bottling is a single cask of some fill, whether or not its title says so.
-_INDEPENDENT_CASK_TERMS = frozenset({"single", "refill", "fill", "fresh"})
+_INDEPENDENT_CASK_TERMS = frozenset({"single", "refill", "fill", "fresh", LIMITED})
 
 
 @dataclass(frozen=True, slots=True)
@@ -94,6 +94,8 @@ def _reduce_identity(title: Title, base: StarterEntry | None) -> Identity:
         terms -= {"single", CASK_STRENGTH}
     if identity.bottler and attributes.vintage:
         terms -= _INDEPENDENT_CASK_TERMS
+    elif attributes.vintage and identity.age_years:
+        terms -= {CASK_STRENGTH, LIMITED}
     elif attributes.series:
         terms |= build_terms(tokenize_text(attributes.series), "").distinctive
     if len(title.abv_options) > 1:
@@ -114,11 +116,12 @@ def _format_expression(title: Title, base: StarterEntry | None) -> str:
 
 def _format_edition(draft: Draft, vintage: int | None) -> str:
     identity, attributes = draft.title.identity, draft.title.attributes
+    release_year = attributes.bottling_year if attributes.bottling_year in identity.years else None
     is_year_implied = vintage and (identity.age_years or identity.cask_number)
     parts = (
         # A year that is not known to be the vintage is shown as the title gave it.
         attributes.vintage and not vintage and str(attributes.vintage),
-        attributes.bottling_year and not is_year_implied and f"{attributes.bottling_year} Release",
+        release_year and not is_year_implied and f"{release_year} Release",
         identity.era,
         identity.batch and f"Batch {identity.batch}",
         identity.cask_number and f"Cask No. {identity.cask_number}",

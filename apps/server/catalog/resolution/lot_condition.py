@@ -14,12 +14,12 @@ _VOLUME = r"\d ?(?:cl|ml|l|litres?)"
 _PATTERNS = {
     SkipReason.NOT_A_BOTTLE: (
         r"^book\b|\bbook(?::| by\b)|\b(?:hardback|paperback|poster|t-shirt|voucher|tickets?"
-        r"|bar mirror|ashtray|ice bucket|cask end|(?:box|tube|tin|glass(?:es)?) only)\b"
+        r"|notelets|bar mirror|ashtray|ice bucket|cask end|(?:box|tube|tin|glass(?:es)?) only)\b"
     ),
     SkipReason.WHOLE_CASK: (
         r"\b(?:(?:whole|full|entire) (?:cask|barrel|hogshead|butt)|cask (?:share|of whisky)"
         r"|(?<!bottled.)(?:in|under) bond|rla|ola|bulk lit(?:re|er)s?|regauged"
-        r"|approx\w*\.? \d+ bottles|(?:[2-9]\d|\d{3})(?:\.\d+)? ?(?:lit(?:re|er)s?|l(?![\w'.])))\b"
+        r"|approx\w*\.? \d+ bottles|(?<!\d[.,])(?:[2-9]\d|\d{3})(?:\.\d+)? ?(?:lit(?:re|er)s?|l(?![\w'.])))\b"
     ),
     SkipReason.MULTIPLE_BOTTLES: (
         rf"(?<![\d.#]){_COUNT} ?[x×](?![a-z])(?! ?{ACCESSORY})"
@@ -31,7 +31,7 @@ _PATTERNS = {
         r"|pair\b|(?:twin|triple|multi)[ -]?pack|(?:complete|full|tasting) set|job lot|mixed lot)"
         rf"|{_VOLUME} ?(?:[&+]|and) ?\d[\d.]* ?(?:cl|ml|l|x)"
         rf"|(?:\b\d\d|{_AGE}) ?(?:[&+]|and) ?{_AGE}"
-        r"|(?:\bwith|[&+]|\band|\bincl\w*\.?) [\w ]{0,30}\bmini(?:ature)?s?\b"
+        r"|(?:\bwith|\+|\bincl\w*\.?) [\w &]{0,40}\bmini(?:ature)?s?\b"
     ),
     SkipReason.SIGNED: r"\b(?:signed|autographed)\b",
     SkipReason.EMPTY: r"\b(?:empty|dummy|display (?:bottle|only)|no contents?)\b",
@@ -44,7 +44,7 @@ _PATTERNS = {
         r"|low (?:fill|level)|(?:fill|level) low|(?:broken|torn|split) (?:seal|cork|capsule|label)"
         r"|(?:seal|cork|capsule) broken|(?:no|missing) label|label missing)\b"
     ),
-    SkipReason.SAMPLE: r"(?<!duty paid )\bsamples?\b",
+    SkipReason.SAMPLE: r"(?<!duty paid )\bsamples?\b(?! room)",
 }
 _CONDITION_PATTERNS = {reason: re.compile(pattern) for reason, pattern in _PATTERNS.items()}
 _CASK_SIZE_PATTERN = re.compile(r"cask|barrel|hogshead|butt|octave|puncheon")

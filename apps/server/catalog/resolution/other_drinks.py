@@ -21,8 +21,12 @@ def is_other_drink(title: Title) -> bool:
     if title.attributes.smws_code:
         return False
     may_be_flavoured = title.brand.country in (AMERICAN_COUNTRY, "Canada") and not (
-        identity.age_years or identity.cask_number or "finish" in identity.terms.descriptive
+        identity.age_years
+        or identity.cask_number
+        or {"finish", "wood"} & identity.terms.descriptive
     )
     if may_be_flavoured and identity.terms.distinctive & _FLAVOUR_TERMS:
         return True
-    return find_other_drink(title.name) is not None
+    # After a slash, a numbered cask names its buyer, such as "Total Wine".
+    name = title.name.partition(" / ")[0] if identity.cask_number else title.name
+    return find_other_drink(name) is not None

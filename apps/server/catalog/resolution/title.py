@@ -18,8 +18,12 @@ from catalog.text import tokenize_text
 IMPERIAL_ERA = "pre-1980"
 
 _OFFICIAL_PATTERN = re.compile(r"\b(?:original|official|distillery) bottling\b", re.IGNORECASE)
-_PACKAGING_PATTERN = re.compile(
-    r"/[^/]*(?<!moon) imports?\b|\b(?:us|usa|uk|eu|\w+(?:ese|ian|an|ch|ish)) (?:import|market)\b"
+# Importers, markets, packaging and lot codes, none of which changes the release.
+_NOISE_PATTERN = re.compile(
+    r"[/-] [^/\d-]*(?<!moon) imports?\b|\b(?:us|usa|uk|eu|\w+(?:ese|ian|an|ch|ish)) (?:import|market)\b"
+    r"|/ (?:uk|usa?|europe|export|taiwan|japan|asia|germany|france) *$"
+    r"|(?<=distillers edition )[a-z]{1,3}[-.:;]\S*\d\S*"
+    r"|^\W*(?:(?:whiske?y|distill(?:ing|ery|ers)) )?(?:co|company)\b\.?"
     r"|\b(?:includes|including)\b.*"
     rf"|(?:(?:\bwith|\bw/|\band|[&+,]) *(?:(?:\d|a|two) *x? *)?|\b\d *x *){ACCESSORY}"
     r"(?: x ?\d| set| pack)?"
@@ -57,7 +61,7 @@ class Title:
 def read_title(branded: BrandedTitle, folded_size: str, abv: float | None) -> list[Title]:
     """Return the readings of a title. A bottling that the catalog lacks takes the last one."""
     text, official_count = _OFFICIAL_PATTERN.subn(" ", branded.text)
-    text = _PACKAGING_PATTERN.sub(" ", text)
+    text = _NOISE_PATTERN.sub(" ", text)
     attributes = parse_attributes(text)
     readings = [attributes]
     if attributes.age_years is None and (aged_text := _add_age_unit(text)):
@@ -97,6 +101,9 @@ def _build_title(
     implied_words += [f"{proof:g}" for proof in proofs]
 
     years = frozenset(year for year in (attributes.vintage, attributes.bottling_year) if year)
+    if attributes.batch and not attributes.batch.isdigit():
+        # A code such as B522 includes the year, whereas batch numbers can restart each year.
+        years -= {attributes.bottling_year}
     era = attributes.era
     if attributes.vintage and attributes.age_years:
         era = None
