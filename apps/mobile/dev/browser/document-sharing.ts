@@ -1,4 +1,4 @@
-import type { DocumentSharing } from "@/services/document-sharing";
+import { type DocumentSharing, saveThumbnail } from "@/services/document-sharing";
 
 function downloadFile(fileName: string, content: BlobPart, mimeType: string): void {
   const link = document.createElement("a");
@@ -12,4 +12,5 @@ export const browserDocumentSharing: DocumentSharing = {
   shareFile: async (fileName, content, { mimeType }) =>
     downloadFile(fileName, content as BlobPart, mimeType),
   sharePdf: async (fileName, html) => downloadFile(`${fileName}.html`, html, "text/html"),
+  createThumbnail: async (photoUri) => (await saveThumbnail(photoUri)).base64!,
 };

@@ -40,10 +40,11 @@ function createDocumentSharing(deviceSharing: DocumentSharing): DocumentSharing 
   const rejectWrite = () => Promise.reject(new Error("The fake disk is full"));
   const getSharing = registerScenario<DocumentSharing>("file sharing", {
     device: deviceSharing,
-    pending: { shareFile: waitForever, sharePdf: waitForever },
-    failed: { shareFile: rejectWrite, sharePdf: rejectWrite },
+    pending: { ...deviceSharing, shareFile: waitForever, sharePdf: waitForever },
+    failed: { ...deviceSharing, shareFile: rejectWrite, sharePdf: rejectWrite },
   });
   return {
+    ...deviceSharing,
     shareFile: (...parameters) => getSharing().shareFile(...parameters),
     sharePdf: (...parameters) => getSharing().sharePdf(...parameters),
   };

@@ -1,7 +1,52 @@
-import { Screen } from "@/components/Screen";
-import { useLocalizer } from "@/hooks/use-localizer";
+import { StatusBar } from "expo-status-bar";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-export default function TabScreen() {
+import { IconButton } from "@/components/IconButton";
+import { PaywallActions } from "@/components/pro/PaywallActions";
+import { PaywallHeader } from "@/components/pro/PaywallHeader";
+import { ProBenefits } from "@/components/pro/ProBenefits";
+import { useAppTheme } from "@/hooks/use-app-theme";
+import { useGoBack } from "@/hooks/use-go-back";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { useReturnFromPaywall } from "@/hooks/use-return-from-paywall";
+
+const COMPACT_WINDOW_HEIGHT = 700;
+
+export default function PaywallScreen() {
+  const { colors } = useAppTheme();
   const { t } = useLocalizer();
-  return <Screen isTab title={t("tabs.settings")} />;
+  const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const goBack = useGoBack();
+  useReturnFromPaywall();
+
+  // With large text, pinned buttons and their notice would leave no room for the benefits.
+  const areActionsPinned = fontScale <= 1.3;
+  const darkBackground = { backgroundColor: colors.summaryStart };
+
+  return (
+    <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
+      <StatusBar style="light" />
+      <View style={[darkBackground, { height: insets.top }]} />
+      <IconButton
+        icon="close"
+        color="onSummary"
+        label={t("common.close")}
+        onPress={goBack}
+        style={[styles.closeButton, darkBackground, { top: insets.top + 6 }]}
+      />
+      <ScrollView bounces={false}>
+        <PaywallHeader isCompact={height < COMPACT_WINDOW_HEIGHT} />
+        <ProBenefits />
+        {!areActionsPinned && <PaywallActions />}
+      </ScrollView>
+      {areActionsPinned && <PaywallActions />}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  closeButton: { position: "absolute", start: 6, zIndex: 1 },
+});

@@ -5,14 +5,18 @@ import { StoreUnavailableError } from "@/services/billing";
 import { useServices } from "./use-services";
 import { useUnlockPro } from "./use-unlock-pro";
 
-export type RestoreOutcome = "restored" | "notFound" | "failed" | "storeUnavailable";
+export type RestoreOutcome = "restored" | "notFound" | "storeUnreachable" | "storeUnavailable";
 
 export const RESTORE_MESSAGES = {
   restored: "restorePurchase.restored",
   notFound: "restorePurchase.notFound",
-  failed: "restorePurchase.failed",
+  storeUnreachable: "restorePurchase.failed",
   storeUnavailable: "paywall.storeUnavailable",
 } as const;
+
+export function getStoreProblem(error: unknown): "storeUnavailable" | "storeUnreachable" {
+  return error instanceof StoreUnavailableError ? "storeUnavailable" : "storeUnreachable";
+}
 
 /** No outcome removes Pro; only the user's confirmation does. */
 export function useRestorePurchase() {
@@ -24,7 +28,7 @@ export function useRestorePurchase() {
       try {
         if (!(await billing.restore()).found) return "notFound";
       } catch (error) {
-        return error instanceof StoreUnavailableError ? "storeUnavailable" : "failed";
+        return getStoreProblem(error);
       }
       await unlockPro("restore");
       return "restored";

@@ -12,6 +12,10 @@ export function createProTestServices() {
   return {
     adSlot: emptyAdSlot,
     billing: createFakeBilling(),
-    documentSharing: { shareFile: jest.fn(async () => {}), sharePdf: jest.fn(async () => {}) },
+    documentSharing: {
+      shareFile: jest.fn(async () => {}),
+      sharePdf: jest.fn(async () => {}),
+      createThumbnail: async (photoUri) => btoa(photoUri),
+    },
   };
 }

@@ -1,0 +1,54 @@
+import { useRouter } from "expo-router";
+import { Fragment } from "react";
+import { Divider } from "react-native-paper";
+
+import { BottleThumbnail } from "@/components/bottle/BottleThumbnail";
+import { Card } from "@/components/Card";
+import { ListRow } from "@/components/ListRow";
+import { Section } from "@/components/Section";
+import { Text } from "@/components/Text";
+import { usePhotoUri } from "@/hooks/use-collection";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { type PricedLine, selectMostValuable } from "@/lib/charts/most-valuable";
+import { getBottleName } from "@/lib/collection/bottle-name";
+import type { CollectionLine } from "@/lib/collection/collection-total";
+
+type MostValuableSectionProps = { lines: CollectionLine[] };
+
+export function MostValuableSection({ lines }: MostValuableSectionProps) {
+  const { t } = useLocalizer();
+  const topLines = selectMostValuable(lines);
+
+  if (topLines.length === 0) return null;
+  return (
+    <Section title={t("collectionValue.mostValuable")}>
+      <Card hasRows>
+        {topLines.map((line, index) => (
+          <Fragment key={line.bottle.id}>
+            {index > 0 && <Divider />}
+            <MostValuableRow {...line} />
+          </Fragment>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function MostValuableRow({ bottle, lineTotal }: PricedLine) {
+  const { t, formatMoney } = useLocalizer();
+  const router = useRouter();
+  const photoUri = usePhotoUri(bottle.photoPath);
+  return (
+    <ListRow
+      leading={<BottleThumbnail photoUri={photoUri} width={36} />}
+      title={getBottleName(bottle)}
+      subtitle={t("collection.bottleCount", { count: bottle.quantity })}
+      trailing={
+        <Text variant="rowPrice" maxFontSizeMultiplier={1.3}>
+          {formatMoney(lineTotal)}
+        </Text>
+      }
+      onPress={() => router.navigate(`/bottle/${bottle.id}`)}
+    />
+  );
+}
