@@ -1,16 +1,22 @@
-import type { PropsWithChildren } from "react";
+import type { PropsWithChildren, Ref } from "react";
 import { StyleSheet } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 
 import { SCREEN_MARGIN } from "@/lib/theme/theme";
 
 // Leaves room for the counter or error below the focused field.
 const KEYBOARD_OFFSET = 56;
 
+type ScrollContentProps = PropsWithChildren<{ ref?: Ref<KeyboardAwareScrollViewRef> }>;
+
 /** A screen's scrolling column. It keeps the focused field above the keyboard. */
-export function ScrollContent({ children }: PropsWithChildren) {
+export function ScrollContent({ ref, children }: ScrollContentProps) {
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={KEYBOARD_OFFSET}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"

@@ -6,6 +6,8 @@ import { createTypography } from "./typography";
 export const SCREEN_MARGIN = 16;
 export const CARD_RADIUS = 16;
 export const MIN_TOUCH_SIZE = 44;
+/** Keeps a chart unmirrored in right-to-left layouts. */
+export const LEFT_TO_RIGHT = { direction: "ltr" } as const;
 
 /** Fills every remaining Paper color from the palette, so that its default purple never shows. */
 function createColors(palette: Palette) {
