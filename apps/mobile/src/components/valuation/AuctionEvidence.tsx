@@ -20,14 +20,11 @@ export function AuctionEvidence({ estimate, catalogId }: AuctionEvidenceProps) {
   const { t, formatDate, formatMoney } = useLocalizer();
   const toDisplayMoney = useDisplayMoney();
   const router = useRouter();
-  const { low, typical, high, latestSale, salesCount, currency } = estimate;
-  const toMoney = (amount: number) => toDisplayMoney({ amount, currency });
+  const { latestSale, salesCount, currency } = estimate;
 
   return (
     <>
-      {low !== null && typical !== null && high !== null && salesCount > 1 && (
-        <PriceRange low={toMoney(low)} typical={toMoney(typical)} high={toMoney(high)} />
-      )}
+      <PriceRange estimate={estimate} />
       {salesCount < MIN_RELIABLE_SALES_COUNT && (
         <Notice icon="information-outline" message={t("valueCard.thinEstimate")} />
       )}
@@ -42,7 +39,9 @@ export function AuctionEvidence({ estimate, catalogId }: AuctionEvidenceProps) {
             <Text variant="secondary" style={styles.label}>
               {t("valueCard.latestSale")} · {formatDate(latestSale.soldAt)}
             </Text>
-            <Text variant="section">{formatMoney(toMoney(latestSale.hammer))}</Text>
+            <Text variant="section">
+              {formatMoney(toDisplayMoney({ amount: latestSale.hammer, currency }))}
+            </Text>
             <Icon name="chevron-right" size={20} />
           </Touchable>
         </View>

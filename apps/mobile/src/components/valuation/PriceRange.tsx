@@ -3,62 +3,64 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/Text";
 import { useAppTheme } from "@/hooks/use-app-theme";
+import { useDisplayMoney } from "@/hooks/use-display-money";
 import { useLocalizer } from "@/hooks/use-localizer";
-import type { Money } from "@/lib/money/money";
+import { LEFT_TO_RIGHT } from "@/lib/theme/theme";
+import type { ValueEstimate } from "@/lib/valuation/value-estimate";
 
 const MARKER_SIZE = 18;
-const LEFT_TO_RIGHT = { direction: "ltr" } as const;
 
 type PriceRangeProps = {
-  low: Money;
-  typical: Money;
-  high: Money;
-  /** Drawn as a tick, which stops at the end of the track when it is outside the range. */
+  estimate: ValueEstimate;
+  /** In the estimate's currency. Its tick stops at the track's end when outside the range. */
   askingAmount?: number | null;
 };
 
 /** The observed range with the typical price marked. As a chart, it runs left to right. */
-export function PriceRange({ low, typical, high, askingAmount = null }: PriceRangeProps) {
+export function PriceRange({ estimate, askingAmount = null }: PriceRangeProps) {
   const { colors } = useAppTheme();
   const { t, formatMoney } = useLocalizer();
+  const toDisplayMoney = useDisplayMoney();
+  const { low, typical, high, currency } = estimate;
+  if (low === null || typical === null || high === null) return null;
 
-  function getRatio(amount: number): number {
-    if (high.amount === low.amount) return (Math.sign(amount - low.amount) + 1) / 2;
-    return Math.min(1, Math.max(0, (amount - low.amount) / (high.amount - low.amount)));
-  }
-  const typicalRatio = getRatio(typical.amount);
+  const formatAmount = (amount: number) => formatMoney(toDisplayMoney({ amount, currency }));
+  const getRatio = (amount: number) => Math.min(1, Math.max(0, (amount - low) / (high - low)));
+  const typicalRatio = getRatio(typical);
 
   return (
     <View style={[styles.range, LEFT_TO_RIGHT]}>
-      <View aria-hidden style={styles.chart}>
-        <LinearGradient
-          colors={[colors.primaryContainer, colors.chartLine, colors.primaryContainer]}
-          locations={[0, typicalRatio, 1]}
-          start={{ x: 0, y: 0 }}
-          end={{ x: 1, y: 0 }}
-          style={styles.track}
-        />
-        <View style={styles.markerRow}>
-          <View style={{ flex: typicalRatio }} />
-          <View
-            style={[styles.dot, { backgroundColor: colors.primary, borderColor: colors.surface }]}
+      {high > low && (
+        <View aria-hidden style={styles.chart}>
+          <LinearGradient
+            colors={[colors.primaryContainer, colors.chartLine, colors.primaryContainer]}
+            locations={[0, typicalRatio, 1]}
+            start={{ x: 0, y: 0 }}
+            end={{ x: 1, y: 0 }}
+            style={styles.track}
           />
-          <View style={{ flex: 1 - typicalRatio }} />
-        </View>
-        {askingAmount !== null && (
           <View style={styles.markerRow}>
-            <View style={{ flex: getRatio(askingAmount) }} />
-            <View style={[styles.tick, { backgroundColor: colors.onSurface }]} />
-            <View style={{ flex: 1 - getRatio(askingAmount) }} />
+            <View style={{ flex: typicalRatio }} />
+            <View
+              style={[styles.dot, { backgroundColor: colors.primary, borderColor: colors.surface }]}
+            />
+            <View style={{ flex: 1 - typicalRatio }} />
           </View>
-        )}
-      </View>
+          {askingAmount !== null && (
+            <View style={styles.markerRow}>
+              <View style={{ flex: getRatio(askingAmount) }} />
+              <View style={[styles.tick, { backgroundColor: colors.onSurface }]} />
+              <View style={{ flex: 1 - getRatio(askingAmount) }} />
+            </View>
+          )}
+        </View>
+      )}
       <View style={styles.limits}>
         <Text variant="secondary">
-          {t("valueCard.low")} <Text variant="section">{formatMoney(low)}</Text>
+          {t("valueCard.low")} <Text variant="section">{formatAmount(low)}</Text>
         </Text>
         <Text variant="secondary">
-          {t("valueCard.high")} <Text variant="section">{formatMoney(high)}</Text>
+          {t("valueCard.high")} <Text variant="section">{formatAmount(high)}</Text>
         </Text>
       </View>
     </View>

@@ -1,4 +1,5 @@
 import type { Match } from "@/lib/api/types";
+import type { BottleIdentity } from "@/lib/collection/bottle";
 
 const MAX_ALTERNATIVE_COUNT = 4;
 
@@ -6,7 +7,8 @@ function isSameMatch(left: Match, right: Match): boolean {
   return left === right || (left.catalogId !== null && left.catalogId === right.catalogId);
 }
 
-function differsOnlyByBottling(left: Match, right: Match): boolean {
+/** Compares everything that names a bottling, except its era or batch. */
+export function hasSameDescription(left: BottleIdentity, right: BottleIdentity): boolean {
   const fields = [
     "distillery",
     "expression",
@@ -15,7 +17,11 @@ function differsOnlyByBottling(left: Match, right: Match): boolean {
     "bottler",
     "volumeMl",
   ] as const;
-  return left.bottling !== right.bottling && fields.every((field) => left[field] === right[field]);
+  return fields.every((field) => left[field] === right[field]);
+}
+
+function differsOnlyByBottling(left: Match, right: Match): boolean {
+  return left.bottling !== right.bottling && hasSameDescription(left, right);
 }
 
 /** Returns the other matches of the scan, best first. */

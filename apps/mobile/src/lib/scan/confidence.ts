@@ -18,3 +18,8 @@ export function selectBestMatch(matches: Match[]): Match | null {
   const isUsable = bestMatch.confidence >= MIN_SOLE_MATCH_CONFIDENCE || alternatives.length > 0;
   return isUsable ? bestMatch : null;
 }
+
+/** The user has the bottle in hand, so their choice replaces the server's estimate. */
+export function markAsChosen(match: Match): Match {
+  return { ...match, confidence: 1 };
+}

@@ -1,0 +1,80 @@
+import { StyleSheet, View } from "react-native";
+
+import { Badge } from "@/components/Badge";
+import { Card } from "@/components/Card";
+import type { IconName } from "@/components/Icon";
+import { MoneyField } from "@/components/MoneyField";
+import { Text } from "@/components/Text";
+import { PriceRange } from "@/components/valuation/PriceRange";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { parseMoneyInput } from "@/lib/money/parse-money-input";
+import {
+  compareAskingPrice,
+  describeComparison,
+  type PriceDirection,
+} from "@/lib/valuation/asking-price";
+import type { ValueEstimate } from "@/lib/valuation/value-estimate";
+
+const DIRECTION_ICONS: Record<PriceDirection, IconName> = {
+  below: "arrow-down",
+  at: "approximately-equal",
+  above: "arrow-up",
+};
+
+type AskingPriceCardProps = {
+  estimate: ValueEstimate;
+  isMatchReliable: boolean;
+  text: string;
+  onChangeText: (text: string) => void;
+};
+
+/** Its colors stay neutral: whether a price is good is the buyer's judgement. */
+export function AskingPriceCard({
+  estimate,
+  isMatchReliable,
+  text,
+  onChangeText,
+}: AskingPriceCardProps) {
+  const localizer = useLocalizer();
+  const { t } = localizer;
+  const { currency, kind } = estimate;
+  const askingAmount = parseMoneyInput(text, currency);
+  const comparison = askingAmount
+    ? compareAskingPrice(askingAmount, estimate, isMatchReliable)
+    : null;
+
+  return (
+    <Card>
+      <Text variant="overline">{t("askingPrice.title")}</Text>
+      <View style={styles.row}>
+        <View style={styles.field}>
+          <MoneyField
+            isLabelHidden
+            label={t("askingPrice.title")}
+            currency={currency}
+            value={text}
+            onChangeText={onChangeText}
+          />
+        </View>
+        <View aria-live="polite" style={styles.verdict}>
+          {comparison ? (
+            <Badge
+              icon={DIRECTION_ICONS[comparison.direction]}
+              label={describeComparison(comparison, kind, localizer)}
+            />
+          ) : (
+            <Text variant="secondary">{t("askingPrice.prompt")}</Text>
+          )}
+        </View>
+      </View>
+      {comparison && <PriceRange estimate={estimate} askingAmount={askingAmount} />}
+      {comparison && kind === "auction" && <Text variant="caption">{t("sales.feesNote")}</Text>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: 12, rowGap: 8 },
+  field: { flexGrow: 1, flexBasis: 120 },
+  verdict: { flexGrow: 1, flexBasis: 170, justifyContent: "center" },
+});

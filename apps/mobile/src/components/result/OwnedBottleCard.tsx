@@ -1,0 +1,51 @@
+import { useRouter } from "expo-router";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { Text } from "@/components/Text";
+import { useChangeQuantity } from "@/hooks/use-change-quantity";
+import { useBottleRecords } from "@/hooks/use-collection";
+import { useExclusiveAction } from "@/hooks/use-exclusive-action";
+import { useLocalizer } from "@/hooks/use-localizer";
+import type { BottleIdentity } from "@/lib/collection/bottle";
+import { findOwnedBottles } from "@/lib/scan/owned-bottles";
+
+type OwnedBottleCardProps = { identity: BottleIdentity };
+
+/** Renders nothing unless the collection already holds this bottling. */
+export function OwnedBottleCard({ identity }: OwnedBottleCardProps) {
+  const { t } = useLocalizer();
+  const { ownedCount, incrementableId } = findOwnedBottles(useBottleRecords(), identity);
+  const { isRunning, runExclusively } = useExclusiveAction();
+  const changeQuantity = useChangeQuantity();
+  const router = useRouter();
+  if (ownedCount === 0) return null;
+
+  async function addOne(bottleId: string): Promise<void> {
+    if (await changeQuantity(bottleId, 1)) router.replace(`/bottle/${bottleId}?saved=1`);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.texts}>
+        <Text variant="strong">{t("result.alreadyOwned")}</Text>
+        <Text variant="secondary">{t("result.ownedCount", { count: ownedCount })}</Text>
+      </View>
+      {incrementableId !== null && (
+        <Button
+          variant="tonal"
+          icon="plus"
+          label={t("result.addOne")}
+          isLoading={isRunning}
+          onPress={() => runExclusively(() => addOne(incrementableId))}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", paddingVertical: 12 },
+  texts: { flexGrow: 1, flexBasis: 120 },
+});
