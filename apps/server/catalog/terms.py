@@ -20,7 +20,7 @@ def _split_words(words: str) -> frozenset[str]:
 _FILLER_WORDS = _split_words(
     """a an and the of in by from for with de du la ex no nr number release bottling
     bottled bottle whisky whiskey whiskie distilled distilling vintage aged year
-    yo yr nas official ob proof s"""
+    yo yr pet nas official ob proof s"""
 )
 _CASK_WORDS = _split_words("cask barrel oak wood finish matured hogshead butt")
 STYLE_TERMS = _split_words("malt grain blend potstill")
@@ -44,7 +44,11 @@ _PHRASE_REPLACEMENTS = {
     r"(?:single|blended) grain": "grain",
     r"(?:single |pure )?pot still": "potstill",
     r"(?:natural |original )?(?:cask|barrel) (?:strength|proof)": CASK_STRENGTH,
-    r"bottled in bond": "bonded",
+    r"bottled? in bond": "bonded",
+    r"s b": "single barrel",
+    r"s m|sgl mlt": "malt",
+    r"i i i": "3",
+    r"lt wgt": "",
     r"(?:diageo )?special releases?": "specialrelease",
     r"pedro ximenez": "px",
     r"feis ile": FEIS_ILE,
@@ -71,7 +75,19 @@ _SYNONYMS = {
     "bond": "bonded",
     "co": "company",
     "ltd": LIMITED,
+    "bbn": "bourbon",
+    "blk": "black",
+    "bourb": "bourbon",
+    "bourbn": "bourbon",
     "brbn": "bourbon",
+    "cndn": "canadian",
+    "dbl": "double",
+    "ksbw": "bourbon",
+    "lny": "lunar new year",
+    "whk": "whisky",
+    "whky": "whisky",
+    "whsk": "whisky",
+    "wky": "whisky",
     "brl": "barrel",
     "cs": CASK_STRENGTH,
     "doublewood": "double wood",

@@ -18,7 +18,7 @@ _ABV_PATTERN = re.compile(
     rf"(?:%(?! *(?:rye|corn|wheat|malt|barley|sherry))(?: *{_ALCOHOL})?(?:[ /]*{_VOLUME})?"
     rf"|°? *(?:g\.?l\b\.?|gradi)|{_VOLUME}|度)"
 )
-_PROOF_PATTERN = re.compile(rf"{_NUMBER}\s*(?P<degree>°)?\s*(?P<us>u\.?s\.?\s*)?(?:proof|prf|pf\b)")
+_PROOF_PATTERN = re.compile(rf"{_NUMBER}\s*(?P<degree>°)?\s*(?P<us>u\.?s\.?\s*)?(?:proof|prf|pf\b|pr\b)")
 _BRITISH_PATTERN = re.compile(r"scotch|scotland|26\s*2/3")
 
 
@@ -38,7 +38,7 @@ def extract_strength(text: WorkingText) -> Strength:
             abv = abv or value
             text.consume_match(match, "abv")
 
-    proof_match = _PROOF_PATTERN.search(text.folded) if "f" in text.folded else None
+    proof_match = _PROOF_PATTERN.search(text.folded)
     if proof_match is None or not MIN_ABV * 2 <= _parse_number(proof_match) <= MAX_ABV * 2:
         return Strength(abv)
     proof = _parse_number(proof_match)

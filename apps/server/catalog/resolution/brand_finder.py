@@ -22,6 +22,8 @@ class BrandedTitle:
     brand: Brand
     text: str
     """The title without the names of the brand and its parent."""
+    is_only_mentioned: bool = False
+    """Other words come first: a name ("Black Bowmore") or another brand that used its casks."""
 
 
 class BrandFinder:
@@ -36,7 +38,6 @@ class BrandFinder:
                 self._index.add_phrase(name, brand)
 
     def split_title(self, title: str) -> BrandedTitle | None:
-        """Find the brand that `title` is about. One that it only mentions does not count."""
         folded_title = fold_text(title)
         tokens = find_tokens(folded_title)
         matches = list(self._index.find_phrases([token for token, _, _ in tokens]))
@@ -44,8 +45,12 @@ class BrandFinder:
         brand = self._find_smws_brand(title, folded_title) or _find_leading_brand(
             title, matches, spans
         )
+        is_only_mentioned = brand is None
         if brand is None:
-            return self._split_undisclosed_title(title, folded_title)
+            undisclosed_title = self._split_undisclosed_title(title, folded_title)
+            if undisclosed_title or not matches:
+                return undisclosed_title
+            brand = matches[0].value
 
         has_own_name = False
         for match, (start, end) in zip(matches, spans, strict=True):
@@ -54,7 +59,7 @@ class BrandFinder:
             if (match.value is brand and not has_own_name) or _is_parent(match.value, brand):
                 title = title[:start] + " " * (end - start) + title[end:]
             has_own_name |= match.value is brand
-        return BrandedTitle(brand, title.strip())
+        return BrandedTitle(brand, title.strip(), is_only_mentioned)
 
     def _split_undisclosed_title(self, title: str, folded_title: str) -> BrandedTitle | None:
         """Handle an independent bottling that names a region in place of its distillery."""

@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass
+from typing import NamedTuple
 
 from catalog.models import Bottling
 from catalog.resolution import agreement
@@ -21,12 +22,30 @@ COMMON_TERMS = frozenset(
 )
 
 
+class Rank(NamedTuple):
+    """How closely a name fits a title. Ranks compare field by field, and higher is closer."""
+
+    is_same_cask: bool = False
+    distinctive_fit: int = 0
+    implied_term_count: int = 0
+    omitted_term_fit: int = 0
+    descriptive_fit: int = 0
+    is_age_stated: bool = False
+    is_expression: bool = False
+    is_same_abv: bool = False
+    is_same_years: bool = False
+
+    def get_name_fit(self) -> tuple[int, ...]:
+        """Return the part that depends on the name alone, which all its releases share."""
+        return self[: self._fields.index("is_expression")]
+
+
 @dataclass(frozen=True, slots=True)
 class Candidate:
-    """An entry whose name fits the title. A higher `rank` is a closer fit."""
+    """An entry whose name fits the title."""
 
     entry: StarterEntry
-    rank: tuple[int, ...]
+    rank: Rank
     is_age_omitted: bool
 
 
@@ -48,10 +67,21 @@ class BrandMatcher:
         entries = self._entries_by_bottler.get(title.identity.bottler, [])
         stated_terms = title.identity.terms.distinctive | title.implied_terms
         stated_terms |= {str(title.identity.age_years)}
-        if not title.identity.bottler and not title.has_leading_year:
+        if not (title.identity.bottler or title.identity.era or title.has_leading_year):
             stated_terms |= self._shared_terms_by_age.get(title.identity.age_years, frozenset())
         candidates = (_build_candidate(title, entry, stated_terms) for entry in entries)
         return sorted(filter(None, candidates), key=lambda candidate: candidate.rank, reverse=True)
+
+    def find_only_release(self, title: Title) -> StarterEntry | None:
+        """Match a title that states nothing but a brand with one release, such as Yellow Spot."""
+        entries = [e for e in self._entries_by_bottler.get(None, []) if not e.bottling.edition]
+        if len(entries) != 1 or entries[0].bottling.prior < MIN_CORE_RANGE_PRIOR:
+            return None
+        identity, entry = title.identity, entries[0]
+        if identity.terms.distinctive or identity.age_years or identity.years or identity.bottler:
+            return None
+        rules = (agreement.agrees_in_release, agreement.agrees_in_abv, agreement.agrees_in_style)
+        return entry if all(rule(title, entry) for rule in rules) else None
 
     def check_unambiguous(self, title: Title, candidates: list[Candidate]) -> None:
         """Raise SkippedLotError if an unmatched title leaves out what tells entries apart."""
@@ -91,8 +121,8 @@ def select_match(title: Title, candidates: list[Candidate]) -> StarterEntry | No
     if not agreeing:
         return None
     best, *others = agreeing
-    is_inferred = best.is_age_omitted or (best.entry.identity.years and not title.identity.years)
-    if others and (is_inferred or others[0].rank == best.rank):
+    has_several_ages = best.is_age_omitted and any(other.is_age_omitted for other in others)
+    if has_several_ages or (others and others[0].rank == best.rank):
         raise SkippedLotError(SkipReason.AMBIGUOUS)
     return best.entry
 
@@ -124,7 +154,7 @@ def _build_candidate(
         if known.age_years or not (is_single_release and is_named):
             return None
     if is_same_cask and (stated.years or stated.bottler):
-        return Candidate(entry, (2,), is_age_omitted)
+        return Candidate(entry, Rank(is_same_cask=True), is_age_omitted)
     if not agreement.explains_terms(title, entry) or not agreement.agrees_in_style(title, entry):
         return None
 
@@ -145,20 +175,20 @@ def _is_name_evident(title: Title, entry: StarterEntry, name: Terms, is_age_omit
     return name.descriptive <= title.identity.terms.descriptive
 
 
-def _rank_name(
-    title: Title, entry: StarterEntry, name: Terms, is_age_omitted: bool
-) -> tuple[int, ...]:
+def _rank_name(title: Title, entry: StarterEntry, name: Terms, is_age_omitted: bool) -> Rank:
     stated = title.identity.terms
+    # "Johnnie Walker Black" is the Black Label, not the Black Cask.
+    missing_terms = name.descriptive - stated.descriptive - {"label"}
     entry_abv = entry.bottling.abv or 0
-    return (
-        not is_age_omitted,
-        -len(stated.distinctive - name.distinctive),
-        len(name.distinctive & title.implied_terms),
-        -len(name.distinctive - stated.distinctive),
-        len(name.descriptive & stated.descriptive) - len(name.descriptive - stated.descriptive),
-        name is entry.names[0],
-        any(agreement.is_same_abv(abv, entry_abv) for abv in title.abv_options),
-        entry.identity.years == title.identity.years,
+    return Rank(
+        distinctive_fit=-len(stated.distinctive - name.distinctive),
+        implied_term_count=len(name.distinctive & title.implied_terms),
+        omitted_term_fit=-len(name.distinctive - stated.distinctive),
+        descriptive_fit=len(name.descriptive & stated.descriptive) - len(missing_terms),
+        is_age_stated=not is_age_omitted,
+        is_expression=name is entry.names[0],
+        is_same_abv=any(agreement.is_same_abv(abv, entry_abv) for abv in title.abv_options),
+        is_same_years=entry.identity.years == title.identity.years,
     )
 
 

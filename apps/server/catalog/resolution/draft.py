@@ -70,7 +70,8 @@ def build_bottling(draft: Draft) -> Bottling:
 def _find_base(title: Title, candidates: list[Candidate]) -> StarterEntry | None:
     if not candidates or candidates[0].is_age_omitted or title.identity.cask_number:
         return None
-    closest = [c.entry for c in candidates if c.rank[:5] == candidates[0].rank[:5]]
+    best_fit = candidates[0].rank.get_name_fit()
+    closest = [c.entry for c in candidates if c.rank.get_name_fit() == best_fit]
     if len({entry.identity.terms.distinctive for entry in closest}) > 1:
         return None
     base = min(closest, key=lambda entry: entry.bottling.id)

@@ -18,7 +18,7 @@ _PATTERNS = {
     ),
     SkipReason.WHOLE_CASK: (
         r"\b(?:(?:whole|full|entire) (?:cask|barrel|hogshead|butt)|cask (?:share|of whisky)"
-        r"|(?<!bottled.)(?:in|under) bond|rla|ola|bulk lit(?:re|er)s?|regauged"
+        r"|(?<!bottled.)(?<!bottle.)(?:in|under) bond|rla|ola|bulk lit(?:re|er)s?|regauged"
         r"|approx\w*\.? \d+ bottles|(?<!\d[.,])(?:[2-9]\d|\d{3})(?:\.\d+)? ?(?:lit(?:re|er)s?|l(?![\w'.])))\b"
     ),
     SkipReason.MULTIPLE_BOTTLES: (

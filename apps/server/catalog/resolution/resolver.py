@@ -87,18 +87,19 @@ class BottlingResolver:
         check_lot_condition(fold_text(text), folded_size)
         branded_title = self._brand_finder.split_title(text)
         if branded_title is None:
-            is_whisky = find_other_drink(text) is None
-            raise SkippedLotError(SkipReason.UNKNOWN_BRAND if is_whisky else SkipReason.OTHER_DRINK)
+            raise _build_unknown_brand_error(text)
 
         matcher = self._get_matcher(branded_title.brand)
         titles = read_title(branded_title, folded_size, abv)
         candidates: list[Candidate] = []
         for title in titles:
             candidates = matcher.find_candidates(title)
-            if entry := select_match(title, candidates):
+            if entry := select_match(title, candidates) or matcher.find_only_release(title):
                 return self._build_match(entry.bottling.id)
             if candidates:
                 break
+        if branded_title.is_only_mentioned:
+            raise _build_unknown_brand_error(text)
         if is_other_drink(title):
             raise SkippedLotError(SkipReason.OTHER_DRINK)
         matcher.check_unambiguous(title, candidates)
@@ -123,6 +124,11 @@ class BottlingResolver:
 
     def _build_match(self, catalog_id: str) -> Resolution:
         return Resolution(Status.MATCHED, self._target_ids.get(catalog_id, catalog_id))
+
+
+def _build_unknown_brand_error(text: str) -> SkippedLotError:
+    is_whisky = find_other_drink(text) is None
+    return SkippedLotError(SkipReason.UNKNOWN_BRAND if is_whisky else SkipReason.OTHER_DRINK)
 
 
 def _clean_cell(text: str) -> str:

@@ -96,7 +96,7 @@ def _build_title(
 ) -> Title:
     name, cask = _split_maturation(attributes, brand)
     abv_options = _get_abv_options(attributes, brand, abv)
-    implied_words = tokenize_text(f"{cask} {attributes.series or ''}")
+    implied_words = tokenize_text(f"{brand.name} {cask} {attributes.series or ''}")
     proofs = [attributes.proof] if attributes.proof else [option * 2 for option in abv_options]
     implied_words += [f"{proof:g}" for proof in proofs]
 
