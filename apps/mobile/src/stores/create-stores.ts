@@ -6,6 +6,7 @@ import { createCollectionStore } from "./collection-store";
 import { createEntitlementStore } from "./entitlement-store";
 import { createExchangeRateStore } from "./exchange-rate-store";
 import { createNetworkStore } from "./network-store";
+import { createRefreshStore } from "./refresh-store";
 import { createScanStore } from "./scan-store";
 import { createSettingsStore } from "./settings-store";
 import { createToastStore } from "./toast-store";
@@ -21,6 +22,7 @@ export function createStores(services: Services) {
     entitlement: createEntitlementStore(services),
     exchangeRates,
     network: createNetworkStore(services),
+    refresh: createRefreshStore(services, { collection, exchangeRates, settings }),
     scan: createScanStore(services),
     settings,
     toast: createToastStore(),

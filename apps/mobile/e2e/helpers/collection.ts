@@ -1,0 +1,41 @@
+const SWIPE_STEP_COUNT = 8;
+
+export const STORAGE_SCENARIO = "bottle storage (reads after a reload)";
+
+/** Opens `path` with the developer menu's sample bottles stored. */
+export async function openWithSamples(app, page, path = "/collection", options = {}) {
+  await app.open(path, options);
+  await Promise.all([page.waitForEvent("load"), app.runDevAction("Add sample bottles")]);
+  await page.getByRole("heading").first().waitFor();
+}
+
+export function getRow(page, name) {
+  return page.getByRole("button", { name: new RegExp(`^${name}`) });
+}
+
+/**
+ * Drags `row` towards the layout's start edge, and returns the function that ends the touch.
+ * A mouse drag would also press the row, so this sends touch events.
+ */
+export async function dragRow(page, row, distance) {
+  await row.hover();
+  const box = await row.boundingBox();
+  const direction = (await page.evaluate(() => document.dir)) === "rtl" ? 1 : -1;
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, offset) =>
+    session.send("Input.dispatchTouchEvent", {
+      type,
+      touchPoints: [{ x: box.x + box.width / 2 + direction * offset, y: box.y + box.height / 2 }],
+    });
+
+  await sendTouch("touchStart", 0);
+  for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
+    await sendTouch("touchMove", (distance * step) / SWIPE_STEP_COUNT);
+  }
+  return () => sendTouch("touchEnd", distance);
+}
+
+export async function swipeRow(page, row, distance = 170) {
+  const endTouch = await dragRow(page, row, distance);
+  await endTouch();
+}

@@ -1,0 +1,113 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Menu } from "react-native-paper";
+
+import { Icon, type IconName } from "@/components/Icon";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { useAppTheme } from "@/hooks/use-app-theme";
+import { useLocalizer } from "@/hooks/use-localizer";
+import { MIN_TOUCH_SIZE } from "@/lib/theme/theme";
+
+type OptionMenuProps<Value> = {
+  /** The button's accessibility label. */
+  label: string;
+  text: string;
+  icon: IconName;
+  options: { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+/** A pill button that opens a menu of mutually exclusive options. */
+export function OptionMenu<Value extends string>({
+  label,
+  text,
+  icon,
+  options,
+  value,
+  onChange,
+}: OptionMenuProps<Value>) {
+  const { colors } = useAppTheme();
+  const { t } = useLocalizer();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function renderOption(option: { value: Value; label: string }) {
+    const isSelected = option.value === value;
+    return (
+      <Touchable
+        key={option.value}
+        role="radio"
+        aria-checked={isSelected}
+        onPress={() => {
+          setIsOpen(false);
+          onChange(option.value);
+        }}
+        style={styles.option}
+      >
+        <Text variant={isSelected ? "strong" : "body"} style={styles.optionLabel}>
+          {option.label}
+        </Text>
+        {isSelected && <Icon name="check" size={20} color="primary" />}
+      </Touchable>
+    );
+  }
+
+  return (
+    <View>
+      <Touchable
+        aria-label={label}
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(true)}
+        style={[styles.button, { backgroundColor: colors.surfaceVariant }]}
+      >
+        <Icon name={icon} size={20} color="onSurface" />
+        <Text variant="section" maxFontSizeMultiplier={1.4}>
+          {text}
+        </Text>
+      </Touchable>
+      {/* A Menu that opens during its own closing animation stays hidden, so each is mounted anew. */}
+      {isOpen && (
+        <View style={styles.belowButton}>
+          <Menu
+            visible
+            anchor={<View style={styles.anchor} />}
+            anchorPosition="bottom"
+            overlayAccessibilityLabel={t("common.close")}
+            keyboardShouldPersistTaps="handled"
+            onDismiss={() => setIsOpen(false)}
+            contentStyle={[styles.menu, { borderColor: colors.outlineVariant }]}
+          >
+            {options.map(renderOption)}
+          </Menu>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    paddingStart: 12,
+    paddingEnd: 14,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+  },
+  belowButton: { position: "absolute", top: "100%", start: 0, end: 0 },
+  anchor: { height: 4 },
+  menu: { borderRadius: 16, borderWidth: StyleSheet.hairlineWidth },
+  option: {
+    minWidth: 168,
+    maxWidth: 280,
+    minHeight: 48,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: 16,
+    paddingHorizontal: 16,
+  },
+  optionLabel: { flexShrink: 1 },
+});
