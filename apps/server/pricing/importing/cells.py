@@ -1,6 +1,7 @@
 """Turns a row's text into validated values."""
 
 import datetime
+import unicodedata
 from dataclasses import dataclass
 from decimal import Decimal
 
@@ -132,5 +133,5 @@ def read_boolean(row: Row, column: str) -> bool:
 
 
 def _get_possible_currencies(symbol_or_code: str) -> tuple[str, ...]:
-    text = symbol_or_code.upper()
+    text = unicodedata.normalize("NFKC", symbol_or_code).upper()
     return CURRENCIES_BY_SYMBOL.get(text, (text,))

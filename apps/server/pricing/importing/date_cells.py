@@ -2,6 +2,7 @@
 
 import datetime
 import re
+import unicodedata
 from collections.abc import Iterable
 from contextlib import suppress
 from enum import StrEnum
@@ -16,7 +17,6 @@ class DateOrder(StrEnum):
 
 
 TIME_SUFFIX = re.compile(r"(?:T|,? )\d{1,2}:\d{2}.*$")
-YEAR_LAST_DATE = re.compile(r"(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d{2})\.?(?:$|[T, ])")
 WEEKDAY_OR_ORDINAL = re.compile(
     r"^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(?:st|nd|rd|th)\b|(?<=sep)t\b", re.IGNORECASE
 )
@@ -37,8 +37,6 @@ def infer_date_order(cells: Iterable[tuple[int, str]]) -> DateOrder:
     evidence: dict[DateOrder, str] = {}
     ambiguous_cell = None
     for row_number, text in cells:
-        if not YEAR_LAST_DATE.match(text):
-            continue
         day_first = parse_date(text, DateOrder.DAY_FIRST)
         month_first = parse_date(text, DateOrder.MONTH_FIRST)
         if day_first == month_first:
@@ -61,7 +59,7 @@ def infer_date_order(cells: Iterable[tuple[int, str]]) -> DateOrder:
 
 def parse_date(text: str, order: DateOrder) -> datetime.date | None:
     """Return None if `text` is not a date. A time of day is ignored."""
-    return _parse_date_without_time(TIME_SUFFIX.sub("", text), order)
+    return _parse_date_without_time(TIME_SUFFIX.sub("", unicodedata.normalize("NFKC", text)), order)
 
 
 @lru_cache(maxsize=16_384)

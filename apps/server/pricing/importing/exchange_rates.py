@@ -61,7 +61,7 @@ def _read_newest_rates(
     newest: tuple[datetime.date, Row] | None = None
     for row in table:
         # Notes below the table fill only its first column.
-        if not row.cells.get("usd"):
+        if sum(map(bool, row.cells.values())) <= 1:
             continue
         try:
             date = reader.read_date(row, "date")
@@ -87,7 +87,8 @@ def _read_rates(row: Row, columns: list[str], reader: CellReader) -> dict[str, D
             continue
         if column not in row.cells:
             raise InvalidRowError(f"the row ends before column {column.upper()}")
-        if row.cells[column].upper() in MISSING_RATE_TEXTS:
+        # USD is the app's fallback currency, so its rate may not be missing.
+        if column != "usd" and row.cells[column].upper() in MISSING_RATE_TEXTS:
             continue
         rate, unit = reader.read_positive_number(row, column)
         if unit or not MIN_RATE <= rate <= MAX_RATE:

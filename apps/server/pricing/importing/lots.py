@@ -11,12 +11,12 @@ from django.utils.encoding import iri_to_uri
 
 from pricing.importing.cells import CellReader, FileOptions, PriceReader, read_boolean
 from pricing.importing.errors import InvalidCellError
+from pricing.importing.number_cells import SCIENTIFIC_NOTATION
 from pricing.importing.table import Row, Table
 from pricing.money import RateTable
 
 REQUIRED_COLUMNS = ("auction_house", "lot_id", "title", "sold_at", "hammer", "currency")
 MAX_KEY_LENGTH = 200
-SCIENTIFIC_NOTATION = re.compile(r"\d[.,]\d+E\+\d+", re.IGNORECASE)
 
 validate_https_url = URLValidator(schemes=["https"])
 
@@ -85,7 +85,8 @@ def _read_key(row: Row, column: str) -> str:
         raise InvalidCellError(column, text, f"is longer than {MAX_KEY_LENGTH} characters")
     if SCIENTIFIC_NOTATION.fullmatch(text):
         raise InvalidCellError(column, text, "was rounded by a spreadsheet; format it as text")
-    return text
+    # Data tools write a column of whole numbers as 12.0 once one of its cells is empty.
+    return re.sub(r"^(\d+)[.,]0$", r"\1", text)
 
 
 def _read_url(row: Row) -> str:

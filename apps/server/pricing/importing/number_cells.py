@@ -1,6 +1,7 @@
 """Reads numbers. The meaning of the separator in "1,250" is decided once for a whole file."""
 
 import re
+import unicodedata
 from collections.abc import Iterable
 from decimal import Decimal
 from typing import NamedTuple
@@ -13,6 +14,7 @@ NUMBER_WITH_UNIT = re.compile(
     rf"(?P<sign>[-−]?)(?P<prefix>{UNIT}) ?(?P<digits>-?\d[\d.,'’ ]{{0,30}}?)(?:[.,]-)?"
     rf" ?(?P<suffix>{UNIT})"
 )
+SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d{1,20})?E[-+]\d\d?", re.IGNORECASE)
 AMBIGUOUS_DIGITS = re.compile(r"[1-9]\d{0,2}([.,])\d{3}")
 DIGITS_BY_DECIMAL_SEPARATOR = {
     ".": re.compile(r"(\d+|[1-9]\d{0,2}(?:,\d{2})*(?:[,'’ ]\d{3})+)(?:\.(\d+))?"),
@@ -31,7 +33,7 @@ def infer_decimal_separator(cells: Iterable[tuple[int, str]], delimiter: str) ->
     proven_separators: set[str] = set()
     ambiguous_cells: dict[str, str] = {}
     for row_number, text in cells:
-        match = None if text.isdigit() else NUMBER_WITH_UNIT.fullmatch(text)
+        match = None if text.isdigit() else _match_number(text)
         if not match or _has_english_grouping(match):
             continue
         if ambiguous := AMBIGUOUS_DIGITS.fullmatch(match["digits"]):
@@ -61,7 +63,9 @@ def infer_decimal_separator(cells: Iterable[tuple[int, str]], delimiter: str) ->
 
 def parse_number(text: str, decimal_separator: str) -> Number | None:
     """Return None if `text` is not a number. `decimal_separator` settles ambiguous digits."""
-    match = NUMBER_WITH_UNIT.fullmatch(text)
+    if SCIENTIFIC_NOTATION.fullmatch(text):
+        return Number(Decimal(text.replace(",", ".")), unit="")
+    match = _match_number(text)
     if not match or (match["prefix"] and match["suffix"] and not match["suffix"].isupper()):
         return None
     digits = match["digits"].removeprefix("-")
@@ -73,6 +77,10 @@ def parse_number(text: str, decimal_separator: str) -> Number | None:
         return None
     is_negative = bool(match["sign"]) or digits != match["digits"]
     return Number(-value if is_negative else value, match["suffix"] or match["prefix"])
+
+
+def _match_number(text: str) -> re.Match[str] | None:
+    return NUMBER_WITH_UNIT.fullmatch(unicodedata.normalize("NFKC", text))
 
 
 def _has_english_grouping(match: re.Match[str]) -> bool:

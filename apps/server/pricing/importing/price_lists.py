@@ -136,7 +136,7 @@ class OregonPriceList(PriceList):
 
     def _resolve_date_order(self, options: FileOptions) -> DateOrder:
         # As published, each date is the first of a month, written month first.
-        dates = (text for _, text in self.rows.read_columns("as_of_date"))
+        dates = {text for _, text in self.rows.read_columns("as_of_date") if text[0].isdigit()}
         if not options.date_order and all(re.match(r"\d\d?/0?1/", text) for text in dates):
             return DateOrder.MONTH_FIRST
         return options.resolve_date_order(self.rows, "as_of_date")

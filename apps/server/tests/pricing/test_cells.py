@@ -34,6 +34,7 @@ def parse_number_column(*texts, delimiter=","):
         "21-Sep-23",
         "Thursday, September 21, 2023",
         "45190",
+        "２０２３年９月２１日",
     ],
 )
 def test_reads_date_spellings(text):
@@ -53,9 +54,10 @@ def test_one_row_decides_the_date_order_of_the_file(decisive_text, expected):
     assert parse_date_column("01/02/2023", decisive_text)[0] == expected
 
 
-def test_ambiguous_date_order_is_refused_with_the_option():
-    with pytest.raises(ImportFileError, match=r"row 3 has '01/02/2023'.*--date-order"):
-        parse_date_column("2023-04-25", "01/02/2023")
+@pytest.mark.parametrize("text", ["01/02/2023", "1.2.23", "Mon 01/02/2023 19:00"])
+def test_ambiguous_date_order_is_refused_with_the_option(text):
+    with pytest.raises(ImportFileError, match=f"row 3 has '{text}'.*--date-order"):
+        parse_date_column("2023-04-25", text)
 
 
 def test_mixed_date_orders_are_refused():
@@ -78,6 +80,8 @@ def test_mixed_date_orders_are_refused():
         ("1.250.000", "1250000"),
         ("12,50,000", "1250000"),
         ("0.750", "0.75"),
+        ("1.25E+03", "1250"),
+        ("１，２５０円", "1250"),
         ("-£5", "-5"),
         ("£-5", "-5"),
     ],

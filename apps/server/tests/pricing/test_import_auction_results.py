@@ -104,6 +104,14 @@ def test_house_name_in_another_case_is_the_same_house(import_lots):
     assert (AuctionHouse.objects.count(), AuctionSale.objects.count()) == (1, 1)
 
 
+def test_lot_id_saved_as_a_decimal_is_the_same_lot(import_lots):
+    import_lots(format_lot_row(lot_id="12"))
+
+    import_lots(format_lot_row(lot_id="12.0"))
+
+    assert AuctionSale.objects.get().lot_id == "12"
+
+
 def test_two_houses_may_use_the_same_lot_id(import_lots):
     import_lots(format_lot_row(), format_lot_row(auction_house="Alpine Bids"))
 

@@ -73,6 +73,7 @@ def test_second_import_changes_nothing(import_rates, capsys):
     [
         ("2024-06-03,1.2,0", "Row 2: jpy '0' is not positive"),
         ("2024-06-03,1.2,high", "Row 2: jpy 'high' is not a number"),
+        ("2024-06-03,N/A,170", "Row 2: usd 'N/A' is not a number"),
         ("2024-06-03,1.2", "Row 2: the row ends before column JPY"),
         ("2999-01-01,1.2,170", "Row 2: date '2999-01-01' is in the future"),
     ],
