@@ -38,7 +38,7 @@ export function PaywallHeader({ isCompact }: PaywallHeaderProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: "center", gap: 4, paddingHorizontal: 24, paddingVertical: 36 },
+  content: { alignItems: "center", gap: 4, paddingHorizontal: 24, paddingVertical: 48 },
   compactContent: { paddingVertical: 16 },
   title: { marginTop: 4, fontSize: 32, lineHeight: 40 },
 });
