@@ -20,7 +20,7 @@ def _split_words(words: str) -> frozenset[str]:
 _FILLER_WORDS = _split_words(
     """a an and the of in by from for with de du la ex no nr number release bottling
     bottled bottle whisky whiskey whiskie distilled distilling vintage aged year
-    yo yr pet nas official ob proof s"""
+    annual yo yr pet nas official ob proof s"""
 )
 _CASK_WORDS = _split_words("cask barrel oak wood finish matured hogshead butt")
 STYLE_TERMS = _split_words("malt grain blend potstill")
@@ -48,7 +48,7 @@ _PHRASE_REPLACEMENTS = {
     r"s b": "single barrel",
     r"s m|sgl mlt": "malt",
     r"i i i": "3",
-    r"lt wgt": "",
+    r"lt wgt|classic malts(?: selection)?": "",
     r"(?:diageo )?special releases?": "specialrelease",
     r"pedro ximenez": "px",
     r"feis ile": FEIS_ILE,
@@ -99,7 +99,6 @@ _SYNONYMS = {
     "res": "reserve",
     "rsv": "reserve",
     "sherrywood": "sherry wood",
-    "str": "straight",
     "tn": "tennessee",
     "vol": "volume",
     "whsky": "whisky",
@@ -125,6 +124,7 @@ def build_terms(words: Iterable[str], country: str) -> Terms:
         is_origin = term in _ORIGIN_WORDS or (term == "bourbon" and country == AMERICAN_COUNTRY)
         # "Islay" describes any Laphroaig, but "Islay Cask" and "Islay Barley" name a release.
         names_release = is_origin and (next_term in _CASK_WORDS or next_term == "barley")
+        names_release |= term == "distillery" and next_term in ("edition", "cask", "release")
         if (is_origin or term in _DESCRIPTIVE_WORDS) and not names_release:
             descriptive.add(term)
         else:

@@ -61,7 +61,7 @@ def explains_terms(title: Title, entry: StarterEntry) -> bool:
         unexplained -= {CASK_STRENGTH}
     if (bottling.abv or 0) >= MIN_UNCHILLFILTERED_ABV:
         unexplained -= {UNCHILLFILTERED}
-    if is_named and bottling.prior <= MAX_LIMITED_RELEASE_PRIOR:
+    if is_named and bottling.prior <= MAX_LIMITED_RELEASE_PRIOR and not entry.identity.era:
         unexplained -= {LIMITED}
     if entry.identity.terms.distinctive and (entry.release_year or is_one_off(entry)):
         unexplained -= {FEIS_ILE}
@@ -73,12 +73,20 @@ def explains_terms(title: Title, entry: StarterEntry) -> bool:
 def agrees_in_release(title: Title, entry: StarterEntry) -> bool:
     """Return whether size, era, batch and cask number are the same, stated or not."""
     stated, known = title.identity, entry.identity
-    return (stated.volume_ml, stated.era, stated.batch, stated.cask_number) == (
-        known.volume_ml,
-        known.era,
-        known.batch,
-        known.cask_number,
+    return (
+        stated.volume_ml == known.volume_ml
+        and (stated.era == known.era or is_bottled_in_era(title, entry))
+        and stated.batch == known.batch
+        and stated.cask_number == known.cask_number
     )
+
+
+def is_bottled_in_era(title: Title, entry: StarterEntry) -> bool:
+    """Return whether the title's only year is a bottling year within the entry's decade."""
+    year = title.attributes.bottling_year
+    if year is None or title.attributes.vintage or title.identity.era:
+        return False
+    return entry.identity.era == f"{year // 10}0s"
 
 
 def agrees_in_years(title: Title, entry: StarterEntry) -> bool:
@@ -88,12 +96,14 @@ def agrees_in_years(title: Title, entry: StarterEntry) -> bool:
         return not known_years
     if not known_years:
         is_named = bool(entry.identity.terms.distinctive)
-        return is_one_off(entry) and (is_named or not title.attributes.vintage)
+        is_only_release = is_one_off(entry) and (is_named or not title.attributes.vintage)
+        return is_only_release or is_bottled_in_era(title, entry)
     if stated_years.isdisjoint(known_years):
         return False
     if title.get_stated_vintage() == (entry.release_year or 0):
         return False
-    if title.attributes.bottling_year == (entry.bottling.vintage or 0):
+    is_bare_year = title.attributes.sources.get("bottling_year", "").isdigit()
+    if title.attributes.bottling_year == (entry.bottling.vintage or 0) and not is_bare_year:
         # Some houses write "1997 Release" for the vintage of a bottling without an age.
         return entry.bottling.age_years is None and not title.attributes.vintage
     if stated_years <= known_years:

@@ -1,3 +1,5 @@
+"""Finds the brand that a title is about."""
+
 import re
 from collections.abc import Iterable
 from dataclasses import dataclass
@@ -5,16 +7,20 @@ from dataclasses import dataclass
 from catalog.attributes import parse_attributes
 from catalog.attributes.smws_code import get_smws_brand_name
 from catalog.models import Brand
-from catalog.phrase_index import PhraseIndex, PhraseMatch
+from catalog.phrase_index import PhraseIndex
 from catalog.resolution.outcomes import SkippedLotError, SkipReason
 from catalog.terms import build_terms
 from catalog.text import compact_text, find_tokens, fold_text
+
+# Auction houses put a series, a buyer or the malts of a blend after this separator.
+SUBTITLE_SEPARATOR = " / "
 
 _UNDISCLOSED_PATTERN = re.compile(
     r"(?:an? )?(?:(?:secret|unnamed) )?(?P<region>speyside|islay|orkney|highland|lowland)"
     r"(?: single malt| distillery)?(?= [\d(])"
 )
 _LIST_SEPARATOR_PATTERN = re.compile(r"(?:&|\+|\band) *(?:the *)?$", re.IGNORECASE)
+_CASK_SOURCE_PATTERN = re.compile(r" (?:(?:casks?|barrels?)(?: finish|$)|finish)")
 
 
 @dataclass(frozen=True, slots=True)
@@ -22,8 +28,15 @@ class BrandedTitle:
     brand: Brand
     text: str
     """The title without the names of the brand and its parent."""
-    is_only_mentioned: bool = False
-    """Other words come first: a name ("Black Bowmore") or another brand that used its casks."""
+    can_create: bool = True
+    """False if the brand is uncertain, so that only a full match can confirm it."""
+
+
+@dataclass(frozen=True, slots=True)
+class BrandMention:
+    brand: Brand
+    start: int
+    end: int
 
 
 class BrandFinder:
@@ -37,29 +50,38 @@ class BrandFinder:
             for name in [*brand.aliases, brand.name.removesuffix("'s"), f"{brand.name}s"]:
                 self._index.add_phrase(name, brand)
 
-    def split_title(self, title: str) -> BrandedTitle | None:
+    def split_title(self, title: str) -> list[BrandedTitle]:
+        """Return the brands to try, in order. Raise SkippedLotError if the title lists several."""
         folded_title = fold_text(title)
-        tokens = find_tokens(folded_title)
-        matches = list(self._index.find_phrases([token for token, _, _ in tokens]))
-        spans = [(tokens[match.start][1], tokens[match.end - 1][2]) for match in matches]
-        brand = self._find_smws_brand(title, folded_title) or _find_leading_brand(
-            title, matches, spans
-        )
-        is_only_mentioned = brand is None
-        if brand is None:
-            undisclosed_title = self._split_undisclosed_title(title, folded_title)
-            if undisclosed_title or not matches:
-                return undisclosed_title
-            brand = matches[0].value
+        mentions = self._find_mentions(folded_title)
+        if smws_brand := self._find_smws_brand(title, folded_title):
+            return [BrandedTitle(smws_brand, _remove_brand(title, mentions, smws_brand))]
 
-        has_own_name = False
-        for match, (start, end) in zip(matches, spans, strict=True):
-            if has_own_name and _is_second_bottle(title, start, end):
-                raise SkippedLotError(SkipReason.MULTIPLE_BOTTLES)
-            if (match.value is brand and not has_own_name) or _is_parent(match.value, brand):
-                title = title[:start] + " " * (end - start) + title[end:]
-            has_own_name |= match.value is brand
-        return BrandedTitle(brand, title.strip(), is_only_mentioned)
+        for index, mention in enumerate(mentions):
+            if not _has_own_words(title[: mention.start], mention.brand):
+                return _split_at_brand(title, mentions[index:])
+
+        if undisclosed_title := self._split_undisclosed_title(title, folded_title):
+            return [undisclosed_title]
+        # Other words come first, which may be part of the name, as in "Black Bowmore".
+        return [
+            BrandedTitle(mention.brand, _remove_brand(title, mentions, mention.brand), False)
+            for mention in mentions[:1]
+        ]
+
+    def _find_mentions(self, folded_title: str) -> list[BrandMention]:
+        tokens = find_tokens(folded_title)
+        mentions = (
+            BrandMention(match.value, tokens[match.start][1], tokens[match.end - 1][2])
+            for match in self._index.find_phrases([token for token, _, _ in tokens])
+        )
+        return [mention for mention in mentions if not _names_cask(folded_title, mention)]
+
+    def _find_smws_brand(self, title: str, folded_title: str) -> Brand | None:
+        if "smws" not in folded_title and "society" not in folded_title:
+            return None
+        smws_code = parse_attributes(title).smws_code
+        return self._brands_by_name.get(get_smws_brand_name(smws_code or "") or "")
 
     def _split_undisclosed_title(self, title: str, folded_title: str) -> BrandedTitle | None:
         """Handle an independent bottling that names a region in place of its distillery."""
@@ -69,43 +91,56 @@ class BrandFinder:
         brand = self._brands_by_name.get(f"Undisclosed {match['region'].title()}")
         return BrandedTitle(brand, title[match.end() :].strip()) if brand else None
 
-    def _find_smws_brand(self, title: str, folded_title: str) -> Brand | None:
-        if "smws" not in folded_title and "society" not in folded_title:
-            return None
-        smws_code = parse_attributes(title).smws_code
-        return self._brands_by_name.get(get_smws_brand_name(smws_code or "") or "")
+
+def _split_at_brand(title: str, mentions: list[BrandMention]) -> list[BrandedTitle]:
+    first, *others = mentions
+    others = [other for other in others if SUBTITLE_SEPARATOR not in title[: other.start]]
+    if any(_is_second_bottle(title, other) for other in others):
+        raise SkippedLotError(SkipReason.MULTIPLE_BOTTLES)
+    brands = [first.brand]
+    # "Suntory Yamazaki" is a Yamazaki, unless the parent has the name: "Loch Lomond Inchmoan".
+    if others and _is_parent(first.brand, others[0].brand):
+        brands.append(others[0].brand)
+    return [
+        BrandedTitle(brand, _remove_brand(title, mentions, brand), can_create=brand is brands[-1])
+        for brand in brands
+    ]
 
 
-def _find_leading_brand(
-    title: str, matches: list[PhraseMatch[Brand]], spans: list[tuple[int, int]]
-) -> Brand | None:
-    for index, match in enumerate(matches):
-        prefix = title[: spans[index][0]]
-        if prefix and _has_own_words(prefix, match.value):
-            continue
-        # "Suntory Yamazaki" and "Bruichladdich Octomore" start with the parent brand.
-        later_brands = (later.value for later in matches[index + 1 : index + 2])
-        if " / " in title[: spans[min(index + 1, len(spans) - 1)][0]]:
-            return match.value
-        return next(
-            (brand for brand in later_brands if _is_parent(match.value, brand)), match.value
-        )
-    return None
+def _remove_brand(title: str, mentions: list[BrandMention], brand: Brand) -> str:
+    own_mentions = [mention for mention in mentions if mention.brand is brand]
+    parent_mentions = [mention for mention in mentions if _is_parent(mention.brand, brand)]
+    for mention in own_mentions[:1] + parent_mentions:
+        title = title[: mention.start].ljust(mention.end) + title[mention.end :]
+    return title.strip()
 
 
 def _has_own_words(prefix: str, brand: Brand) -> bool:
     """Return whether `prefix` holds more than attributes, a bottler and the brand's parent."""
+    if not prefix:
+        return False
     words = parse_attributes(prefix).words
     if compact_text(brand.distillery) == "".join(words):
         return False
     return bool(build_terms(words, brand.country).distinctive)
 
 
-def _is_second_bottle(title: str, start: int, end: int) -> bool:
-    """Return whether the brand at this span is listed, as in "Ardbeg 10 & Laphroaig 10"."""
-    if not _LIST_SEPARATOR_PATTERN.search(title, 0, start) or " / " in title[:start]:
+def _names_cask(folded_title: str, mention: BrandMention) -> bool:
+    """Return whether the brand only supplied the cask, as in "Laphroaig Cask Finish"."""
+    prefix = folded_title[: mention.start]
+    if prefix.endswith(("ex-", " ex ")):
+        return True
+    return prefix not in ("", "the ") and bool(
+        _CASK_SOURCE_PATTERN.match(folded_title, mention.end)
+    )
+
+
+def _is_second_bottle(title: str, mention: BrandMention) -> bool:
+    """Return whether the brand is listed, as in "Ardbeg 10 & Laphroaig 10"."""
+    if not _LIST_SEPARATOR_PATTERN.search(title, 0, mention.start):
         return False
-    return title[start:end] not in parse_attributes(title).sources.get("bottler", "")
+    bottler_source = parse_attributes(title).sources.get("bottler", "")
+    return title[mention.start : mention.end] not in bottler_source
 
 
 def _is_parent(parent: Brand, brand: Brand) -> bool:

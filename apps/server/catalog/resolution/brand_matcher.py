@@ -1,13 +1,14 @@
 """Matches a title against the starter bottlings of its brand."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Sequence
 from dataclasses import dataclass
 from typing import NamedTuple
 
 from catalog.models import Bottling
 from catalog.resolution import agreement
 from catalog.resolution.outcomes import SkippedLotError, SkipReason
+from catalog.resolution.spelling import SpellingCorrector
 from catalog.resolution.starter_entry import StarterEntry, build_starter_entry
 from catalog.resolution.title import Title
 from catalog.terms import CASK_STRENGTH, LIMITED, Terms
@@ -50,7 +51,13 @@ class Candidate:
 
 
 class BrandMatcher:
-    def __init__(self, bottlings: Iterable[Bottling]) -> None:
+    def __init__(self, bottlings: Sequence[Bottling]) -> None:
+        self.spelling_corrector = SpellingCorrector(
+            name
+            for bottling in bottlings
+            if not bottling.bottler
+            for name in (bottling.expression, *bottling.aliases)
+        )
         self._entries_by_bottler: dict[str | None, list[StarterEntry]] = defaultdict(list)
         entries_by_age: dict[int | None, list[StarterEntry]] = defaultdict(list)
         for entry in map(build_starter_entry, bottlings):
@@ -98,7 +105,10 @@ class BrandMatcher:
         is_age_omitted = len({entry.identity.age_years for entry in siblings}) > 1 and all(
             candidate.is_age_omitted for candidate in candidates
         )
-        is_name_omitted = not (candidates or identity.terms.distinctive) and (
+        has_standard_release = any(
+            not (c.entry.identity.years or c.entry.identity.era) for c in candidates
+        )
+        is_name_omitted = not (has_standard_release or identity.terms.distinctive) and (
             identity.age_years is None or self._has_several_core_releases(title)
         )
         if is_release_omitted or is_age_omitted or is_name_omitted:
@@ -131,7 +141,7 @@ def agrees_apart_from_abv(title: Title, candidate: Candidate, candidates: list[C
     entry = candidate.entry
     if not agreement.agrees_in_release(title, entry):
         return False
-    has_proper_name = bool(entry.identity.terms.distinctive - COMMON_TERMS)
+    has_proper_name = bool(title.identity.terms.distinctive - COMMON_TERMS)
     if candidate.is_age_omitted and not (has_proper_name or entry.identity.cask_number):
         return False
     if agreement.agrees_in_years(title, entry):
@@ -146,7 +156,7 @@ def _build_candidate(
 ) -> Candidate | None:
     stated, known = title.identity, entry.identity
     is_same_cask = stated.cask_number is not None and stated.cask_number == known.cask_number
-    is_age_omitted = stated.age_years is None and known.age_years is not None
+    is_age_omitted = stated.age_years is None and known.age_years not in {None, *title.bare_numbers}
     if stated.age_years not in (None, known.age_years):
         has_same_vintage = entry.bottling.vintage in stated.years
         is_single_release = has_same_vintage or agreement.is_one_off(entry)
@@ -172,7 +182,7 @@ def _is_name_evident(title: Title, entry: StarterEntry, name: Terms, is_age_omit
     if name.distinctive or entry.identity.age_years or entry.identity.years:
         return True
     # "Single Grain" has no distinctive term, so the title must contain the descriptive ones.
-    return name.descriptive <= title.identity.terms.descriptive
+    return name.descriptive <= title.identity.terms.descriptive | title.implied_terms
 
 
 def _rank_name(title: Title, entry: StarterEntry, name: Terms, is_age_omitted: bool) -> Rank:

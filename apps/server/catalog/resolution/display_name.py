@@ -20,7 +20,7 @@ _CATEGORY_PATTERN = re.compile(
 _BOURBON_PATTERN = re.compile(
     rf"\b(?:{_ORIGIN} )*bourbon(?: whiske?y)?\b(?! cask| barrel)", re.IGNORECASE
 )
-_SEPARATOR_PATTERN = re.compile(rf"[{GAP}\x01-\x1f,;:()\[\]\"<>|]|(?<!\w)(?:[-/]+|[.'#]+(?!\w))")
+_SEPARATOR_PATTERN = re.compile(rf"[{GAP}\x01-\x1f,;:=()\[\]\"<>|]|(?<!\w)(?:[-/]+|[.'#]+(?!\w))")
 _QUOTED_PATTERN = re.compile(r"(?<!\w)'(.+?)'(?!\w)")
 _DANGLING_PATTERN = re.compile(
     r"^(?:(?:and|&|by|for|of|release)(?: |$))+"

@@ -31,6 +31,8 @@ class Draft:
 
 def build_draft(title: Title, candidates: list[Candidate]) -> Draft:
     base = _find_base(title, candidates)
+    if base and title.identity.age_years is None:
+        title = replace(title, identity=replace(title.identity, age_years=base.identity.age_years))
     catalog_id = build_catalog_id(_reduce_identity(title, base))
     abv = round(title.abv_options[0], 2) if len(title.abv_options) == 1 else None
     draft = Draft(catalog_id, title, base, abv, is_strength_variant=False)

@@ -13,23 +13,25 @@ _VOLUME = r"\d ?(?:cl|ml|l|litres?)"
 
 _PATTERNS = {
     SkipReason.NOT_A_BOTTLE: (
-        r"^book\b|\bbook(?::| by\b)|\b(?:hardback|paperback|poster|t-shirt|voucher|tickets?"
+        r"^book\b|\bwater jug(?<!with water jug)(?<!& water jug)(?<!and water jug)"
+        r"|^[a-z' ]+(?<!with)(?<!and)(?<!to)(?<!hour) (?:glass(?:es)?|tumblers?|jug) ;|\bbook(?::| by\b)|\b(?:hardback|paperback|poster|t-shirt|voucher|tickets?"
         r"|notelets|bar mirror|ashtray|ice bucket|cask end|(?:box|tube|tin|glass(?:es)?) only)\b"
     ),
     SkipReason.WHOLE_CASK: (
-        r"\b(?:(?:whole|full|entire) (?:cask|barrel|hogshead|butt)|cask (?:share|of whisky)"
+        r"\b(?:(?:whole|full|entire) (?:cask|barrel|hogshead|butt)|cask (?:share|of whiske?y)|^cask of"
         r"|(?<!bottled.)(?<!bottle.)(?:in|under) bond|rla|ola|bulk lit(?:re|er)s?|regauged"
         r"|approx\w*\.? \d+ bottles|(?<!\d[.,])(?:[2-9]\d|\d{3})(?:\.\d+)? ?(?:lit(?:re|er)s?|l(?![\w'.])))\b"
     ),
     SkipReason.MULTIPLE_BOTTLES: (
-        rf"(?<![\d.#]){_COUNT} ?[x×](?![a-z])(?! ?{ACCESSORY})"
-        rf"|(?<![a-z])(?<!glasses )[x×] ?{_COUNT}(?![\d.]| ?(?:cl|ml|years?|{ACCESSORY}))"
+        rf"(?<![\d.#])(?<![a-z]){_COUNT} ?[x×](?![a-z])(?! ?{ACCESSORY})"
+        rf"|(?<![a-z])(?<!glasses )[x×] ?{_COUNT}(?![\d.+]| ?(?:cl|ml|years?|{ACCESSORY}))"
         rf"|(?<!of )(?<![\d,])\b(?:{_COUNT}|two|three|four|five|six|twelve)"
         r"[ -](?:bottles?\b(?! ?[#n])|pack\b|pk\b)"
         rf"|\b(?:(?:set|case|lot|pair|collection) of (?:{_COUNT}|two|three|four|five|six)\b"
         rf"(?! {ACCESSORY})"
         r"|pair\b|(?:twin|triple|multi)[ -]?pack|(?:complete|full|tasting) set|job lot|mixed lot)"
         rf"|{_VOLUME} ?(?:[&+]|and) ?\d[\d.]* ?(?:cl|ml|l|x)"
+        rf"|\({_COUNT}\)|\b(?P<age>\d\d?) ?(?:years? old|yo)\b.* (?!(?P=age)\D)\d\d? ?(?:years? old|yo)\b"
         rf"|(?:\b\d\d|{_AGE}) ?(?:[&+]|and) ?{_AGE}"
         r"|(?:\bwith|\+|\bincl\w*\.?) [\w &]{0,40}\bmini(?:ature)?s?\b"
     ),
@@ -37,7 +39,7 @@ _PATTERNS = {
     SkipReason.EMPTY: r"\b(?:empty|dummy|display (?:bottle|only)|no contents?)\b",
     SkipReason.OPENED: (
         r"\b(?:opened|unsealed|open bottle|part(?:ly|ially)? (?:full|consumed|drunk)|half full)\b"
-        r"|\(open\)"
+        r"|\(open\)|(?<!the)(?<!ladies) open ;"
     ),
     SkipReason.DAMAGED: (
         r"\b(?:damaged?|leak(?:ing|ed|age)|cracked|ullaged?|evaporat\w+|seepage"

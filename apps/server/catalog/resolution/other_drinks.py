@@ -2,6 +2,7 @@
 
 from catalog.drink_type import find_other_drink
 from catalog.models import ABV_RANGE
+from catalog.resolution.brand_finder import SUBTITLE_SEPARATOR
 from catalog.resolution.title import Title
 from catalog.terms import AMERICAN_COUNTRY
 
@@ -28,5 +29,5 @@ def is_other_drink(title: Title) -> bool:
     if may_be_flavoured and identity.terms.distinctive & _FLAVOUR_TERMS:
         return True
     # After a slash, a numbered cask names its buyer, such as "Total Wine".
-    name = title.name.partition(" / ")[0] if identity.cask_number else title.name
+    name = title.name.partition(SUBTITLE_SEPARATOR)[0] if identity.cask_number else title.name
     return find_other_drink(name) is not None

@@ -4,14 +4,15 @@ import re
 from dataclasses import dataclass, replace
 
 from catalog.attributes import Attributes, parse_attributes
+from catalog.attributes.age import NUMBER_WORDS
 from catalog.attributes.strength import ABV_PER_BRITISH_DEGREE
 from catalog.attributes.working_text import GAP
 from catalog.identity import Identity
 from catalog.models import Brand
-from catalog.resolution.brand_finder import BrandedTitle
 from catalog.resolution.lot_condition import ACCESSORY
 from catalog.resolution.lot_size import get_lot_volume, has_imperial_size
-from catalog.terms import build_terms, canonicalize_words
+from catalog.resolution.outcomes import SkippedLotError, SkipReason
+from catalog.terms import AMERICAN_COUNTRY, build_terms, canonicalize_words
 from catalog.text import tokenize_text
 
 # Britain and the United States changed to metric bottles in 1980.
@@ -28,10 +29,16 @@ _NOISE_PATTERN = re.compile(
     rf"|(?:(?:\bwith|\bw/|\band|[&+,]) *(?:(?:\d|a|two) *x? *)?|\b\d *x *){ACCESSORY}"
     r"(?: x ?\d| set| pack)?"
     r"|\b(?:(?:with|in|no|without) )?(?:(?:gift|wooden|presentation|original) "
-    r"(?:box|pack|set|tin|tube|case)|boxed|unboxed)\b|\b(?:with|no|without) (?:box|tube|tin)\b"
+    r"(?:box|pack|set|tin|tube|case)|boxed|unboxed)\b|\b(?:with|in|no|without) (?:box|tube|tin)\b"
     r"|\b1 ?x(?= ?\d)|\b(?:unopened|sealed)\b",
     re.IGNORECASE,
 )
+_OLD_LABEL_PATTERN = re.compile(
+    r"(?<!^)(?<!year )(?<!years )(?<!year-)\b(?:old(?:er)?|previous|discontinued) "
+    r"(?:bottling|bottle|label|style|presentation|version)\b",
+    re.IGNORECASE,
+)
+_SHORT_DECADE_PATTERN = re.compile(r"(?<![\w/-])'?([3-9]0)'?s\b", re.IGNORECASE)
 _MATURATION_PATTERN = re.compile(rf"\b(?:matured|finished) in ([^{GAP}]+)", re.IGNORECASE)
 _LEADING_AGE_PATTERN = re.compile(r"^\W*([3-9]|[1-5]\d)(?![\w.,/%°]| ?(?:%|c?l\b|x\b))")
 
@@ -49,6 +56,8 @@ class Title:
     """The stated strength: none, one, or both readings of a proof that may be British."""
     implied_terms: frozenset[str]
     """Terms that a catalog name may require, but that need no counterpart in it."""
+    bare_numbers: frozenset[int]
+    """Numbers without a unit, which may be the age: "Ardbeg Ten", "Balvenie DoubleWood 12"."""
     has_leading_year: bool
 
     def get_stated_vintage(self) -> int | None:
@@ -58,11 +67,14 @@ class Title:
         return None if is_bare_year and not attributes.bottling_year else attributes.vintage
 
 
-def read_title(branded: BrandedTitle, folded_size: str, abv: float | None) -> list[Title]:
+def read_title(brand: Brand, text: str, folded_size: str, abv: float | None) -> list[Title]:
     """Return the readings of a title. A bottling that the catalog lacks takes the last one."""
-    text, official_count = _OFFICIAL_PATTERN.subn(" ", branded.text)
-    text = _NOISE_PATTERN.sub(" ", text)
+    text, official_count = _OFFICIAL_PATTERN.subn(" ", text)
+    text = _SHORT_DECADE_PATTERN.sub(r"19\1s", _NOISE_PATTERN.sub(" ", text))
+    text, old_label_count = _OLD_LABEL_PATTERN.subn(" ", text)
     attributes = parse_attributes(text)
+    if old_label_count and not (attributes.era or attributes.vintage or attributes.bottling_year):
+        raise SkippedLotError(SkipReason.AMBIGUOUS)
     readings = [attributes]
     if attributes.age_years is None and (aged_text := _add_age_unit(text)):
         # The number is the name in "Maker's Mark 46", and the age in "Lagavulin 16".
@@ -70,12 +82,10 @@ def read_title(branded: BrandedTitle, folded_size: str, abv: float | None) -> li
 
     if attributes.bottler and not attributes.smws_code:
         # "Ardbeg Provenance" is official, though Douglas Laing has a series of that name.
-        official_readings = [_read_as_official(reading, branded.brand) for reading in readings]
-        if official_count or attributes.bottler == branded.brand.distillery:
-            readings = official_readings
-        elif "bottler" not in attributes.sources:
-            readings = official_readings + readings
-    return [_build_title(branded.brand, text, reading, folded_size, abv) for reading in readings]
+        official_readings = [_read_as_official(reading, brand) for reading in readings]
+        is_official = official_count or attributes.bottler == brand.distillery
+        readings = official_readings if is_official else official_readings + readings
+    return [_build_title(brand, text, reading, folded_size, abv) for reading in readings]
 
 
 def _add_age_unit(text: str) -> str | None:
@@ -97,8 +107,10 @@ def _build_title(
     name, cask = _split_maturation(attributes, brand)
     abv_options = _get_abv_options(attributes, brand, abv)
     implied_words = tokenize_text(f"{brand.name} {cask} {attributes.series or ''}")
-    proofs = [attributes.proof] if attributes.proof else [option * 2 for option in abv_options]
-    implied_words += [f"{proof:g}" for proof in proofs]
+    if attributes.proof:
+        implied_words.append(f"{attributes.proof:g}")
+    elif abv_options and brand.country == AMERICAN_COUNTRY:
+        implied_words.append(f"{abv_options[0] * 2:g}")
 
     years = frozenset(year for year in (attributes.vintage, attributes.bottling_year) if year)
     if attributes.batch and not attributes.batch.isdigit():
@@ -128,8 +140,16 @@ def _build_title(
         cask=cask,
         abv_options=abv_options,
         implied_terms=frozenset(canonicalize_words(implied_words)),
+        bare_numbers=_find_bare_numbers(attributes.words),
         has_leading_year=text.lstrip(" -,").startswith(str(attributes.vintage)),
     )
+
+
+def _find_bare_numbers(words: tuple[str, ...]) -> frozenset[int]:
+    if "edition" in words or "no" in words:
+        return frozenset()
+    numbers = (int(word) if word.isdecimal() else NUMBER_WORDS.get(word) for word in words)
+    return frozenset(filter(None, numbers))
 
 
 def _split_maturation(attributes: Attributes, brand: Brand) -> tuple[str, str]:
