@@ -35,7 +35,14 @@ class AuctionSale(models.Model):
                 name="sale_url_https",
             ),
         ]
-        indexes = [models.Index(fields=["bottling", "-sold_at"], name="sale_bottling_date")]
+        indexes = [
+            # The included columns let the price history be read from the index alone.
+            models.Index(
+                fields=["bottling", "-sold_at"],
+                include=["auction_house", "currency", "hammer"],
+                name="sale_bottling_history",
+            )
+        ]
 
     def __str__(self) -> str:
         return f"{self.lot_id}: {self.title}"

@@ -49,8 +49,15 @@ class MoneyConverter:
         self._ratio_by_currency: dict[str, tuple[int, int]] = {}
 
     def convert_amount(self, amount: int, currency: str) -> int:
+        numerator, denominator = self._get_ratio(currency)
+        return divide_half_up(amount * numerator, denominator)
+
+    def convert_amounts(self, amounts: Sequence[int], currency: str) -> list[int]:
+        numerator, denominator = self._get_ratio(currency)
+        return [divide_half_up(amount * numerator, denominator) for amount in amounts]
+
+    def _get_ratio(self, currency: str) -> tuple[int, int]:
         if currency not in self._ratio_by_currency:
             ratio = self._target_units_per_euro / self._rates.get_minor_units_per_euro(currency)
             self._ratio_by_currency[currency] = ratio.as_integer_ratio()
-        numerator, denominator = self._ratio_by_currency[currency]
-        return divide_half_up(amount * numerator, denominator)
+        return self._ratio_by_currency[currency]

@@ -7,7 +7,7 @@ from typing import NamedTuple
 from urllib.parse import quote_plus
 
 from django.contrib.postgres.aggregates import ArrayAgg
-from django.db.models.functions import TruncMonth
+from django.db.models import DateField, Func
 
 from catalog.models import Bottling
 from catalog.naming import get_full_name
@@ -18,6 +18,13 @@ from pricing.money import MoneyConverter, RateTable, compute_median
 # One month more than the app's window, so that the device's time zone cannot lose a sale.
 SALES_WINDOW_MONTHS = 25
 RETAIL_WINDOW_MONTHS = 24
+
+
+class FirstOfMonth(Func):
+    """TruncMonth, without the time zone conversion that doubles the history query's time."""
+
+    template = "date_trunc('month', %(expressions)s::timestamp)::date"
+    output_field = DateField()
 
 
 class Sale(NamedTuple):
@@ -91,7 +98,7 @@ def _get_recent_sales(
 def _get_monthly_hammers(bottling: Bottling) -> list[MonthlyHammers]:
     # Arrays, because a row per sale of all years costs several times more to fetch.
     rows = (
-        bottling.auction_sales.annotate(month=TruncMonth("sold_at"))
+        bottling.auction_sales.annotate(month=FirstOfMonth("sold_at"))
         .values_list("month", "auction_house_id", "currency")
         .annotate(hammers=ArrayAgg("hammer"))
     )
@@ -103,9 +110,7 @@ def _build_history(
 ) -> list[PricePoint]:
     amounts_by_month: defaultdict[datetime.date, list[int]] = defaultdict(list)
     for month, _, currency, hammers in monthly_hammers:
-        amounts_by_month[month] += [
-            converter.convert_amount(hammer, currency) for hammer in hammers
-        ]
+        amounts_by_month[month] += converter.convert_amounts(hammers, currency)
     return [
         PricePoint(f"{month:%Y-%m}", compute_median(amounts), len(amounts))
         for month, amounts in sorted(amounts_by_month.items())
