@@ -10,6 +10,12 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
 );
+// renderRouter installs this packaged mock, which lacks useReducedMotion.
+jest.mock("react-native-reanimated/mock", () =>
+  Object.assign(jest.requireActual("react-native-reanimated/mock"), {
+    useReducedMotion: () => true,
+  }),
+);
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 
 // Hermes lacks these APIs, so code that calls them must also fail here.
