@@ -41,7 +41,7 @@ def import_exchange_rates(path: Path, options: FileOptions) -> tuple[datetime.da
 
 
 def _locate_csv(path: Path) -> Path | zipfile.Path:
-    if not zipfile.is_zipfile(path):
+    if not (path.is_file() and zipfile.is_zipfile(path)):
         return path
     members = [member for member in zipfile.Path(path).iterdir() if member.suffix == ".csv"]
     if len(members) != 1:

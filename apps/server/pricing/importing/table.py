@@ -4,6 +4,7 @@ import csv
 import itertools
 import re
 import zipfile
+import zlib
 from collections.abc import Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
@@ -62,6 +63,9 @@ class Table:
         required_columns: Sequence[str],
         encoding: str = DEFAULT_ENCODING,
     ) -> None:
+        # A pipe would lose the rows that the first of several passes reads.
+        if path.exists() and not path.is_file():
+            raise ImportFileError(f"{path} is not a regular file.")
         self._path = path
         self._encoding = encoding
         with self._open_lines() as lines:
@@ -112,6 +116,8 @@ class Table:
                     f"{self._path} is not text in encoding {self._encoding}. Save it as "
                     '"CSV UTF-8", or pass --encoding (such as cp1252 or utf-16).'
                 ) from error
+            except (zipfile.BadZipFile, zlib.error) as error:
+                raise ImportFileError(f"The archive of {self._path} is corrupt.") from error
 
 
 def _read_lines(file: IO[str]) -> Iterator[str]:

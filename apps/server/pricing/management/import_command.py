@@ -1,13 +1,12 @@
 """The options, progress, report and summary that the import commands share."""
 
-import codecs
 from argparse import ArgumentParser, ArgumentTypeError
 from collections import Counter
 from pathlib import Path
 from typing import Any
 
 from django.core.management.base import BaseCommand, CommandError
-from django.db import transaction
+from django.db import OperationalError, transaction
 
 from catalog.resolution import Status
 from pricing.importing.cells import FileOptions
@@ -52,6 +51,11 @@ class ImportCommand(BaseCommand):
             self.import_file(options["file"], file_options, options)
         except (ImportFileError, MissingExchangeRatesError) as error:
             raise CommandError(f"{error} Nothing was imported.") from error
+        except OperationalError as error:
+            cause = str(error).partition("\n")[0]
+            raise CommandError(
+                f"The database at DATABASE_URL failed ({cause}). Nothing was imported."
+            ) from error
 
     def import_file(self, path: Path, file_options: FileOptions, options: dict[str, Any]) -> None:
         raise NotImplementedError
@@ -129,6 +133,7 @@ def format_counts(counts: Counter[str]) -> str:
 
 def _validate_encoding(name: str) -> str:
     try:
-        return codecs.lookup(name).name
+        "a".encode(name)
     except LookupError:
         raise ArgumentTypeError(f"unknown encoding {name!r}") from None
+    return name

@@ -52,6 +52,16 @@ def test_reads_the_zipped_archive(tmp_path):
     assert get_rate_table().units_per_euro == EXPECTED_RATES
 
 
+def test_corrupt_archive_is_refused(tmp_path):
+    path = tmp_path / "eurofxref-hist.zip"
+    with zipfile.ZipFile(path, "w") as archive:
+        archive.writestr("eurofxref-hist.csv", HISTORY_FILE)
+    path.write_bytes(path.read_bytes().replace(b"1.0852", b"9.0852"))
+
+    with pytest.raises(CommandError, match="corrupt"):
+        call_command("import_exchange_rates", path)
+
+
 def test_older_file_does_not_replace_newer_rates(import_rates):
     import_rates(DAILY_FILE)
 

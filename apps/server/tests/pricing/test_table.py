@@ -1,3 +1,5 @@
+import os
+
 import pytest
 
 from pricing.importing.errors import ImportFileError, InvalidRowError
@@ -67,3 +69,10 @@ def test_unreadable_file_is_refused_with_its_cause(read_rows, content, expected_
 def test_missing_file_is_refused(tmp_path):
     with pytest.raises(ImportFileError, match="No such file"):
         Table(tmp_path / "absent.csv", ["lot_id"])
+
+
+def test_pipe_is_refused(tmp_path):
+    os.mkfifo(tmp_path / "pipe")
+
+    with pytest.raises(ImportFileError, match="not a regular file"):
+        Table(tmp_path / "pipe", ["lot_id"])
