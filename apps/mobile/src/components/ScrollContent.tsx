@@ -1,4 +1,4 @@
-import type { PropsWithChildren, Ref } from "react";
+import type { PropsWithChildren, RefObject } from "react";
 import { StyleSheet } from "react-native";
 import {
   KeyboardAwareScrollView,
@@ -10,7 +10,7 @@ import { SCREEN_MARGIN } from "@/lib/theme/theme";
 // Leaves room for the counter or error below the focused field.
 const KEYBOARD_OFFSET = 56;
 
-type ScrollContentProps = PropsWithChildren<{ ref?: Ref<KeyboardAwareScrollViewRef> }>;
+type ScrollContentProps = PropsWithChildren<{ ref?: RefObject<KeyboardAwareScrollViewRef | null> }>;
 
 /** A screen's scrolling column. It keeps the focused field above the keyboard. */
 export function ScrollContent({ ref, children }: ScrollContentProps) {
