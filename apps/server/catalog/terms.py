@@ -9,6 +9,7 @@ from catalog.attributes.age import NUMBER_WORDS
 AMERICAN_COUNTRY = "United States"
 CASK_STRENGTH = "caskstrength"
 LIMITED = "limited"
+SPECIAL_RELEASE = "specialrelease"
 FEIS_ILE = "feisile"
 UNCHILLFILTERED = "unchillfiltered"
 
@@ -32,10 +33,9 @@ _ORIGIN_WORDS = _split_words(
 _DESCRIPTIVE_WORDS = (
     _CASK_WORDS
     | STYLE_TERMS
+    | {SPECIAL_RELEASE}
     | _ORIGIN_WORDS
-    | _split_words(
-        "straight pure old original label edition serie collection range distillery specialrelease"
-    )
+    | _split_words("straight pure old original label edition serie collection range distillery")
 )
 
 _PHRASE_REPLACEMENTS = {
@@ -49,7 +49,7 @@ _PHRASE_REPLACEMENTS = {
     r"s m|sgl mlt": "malt",
     r"i i i": "3",
     r"lt wgt|classic malts(?: selection)?": "",
-    r"(?:diageo )?special releases?": "specialrelease",
+    r"(?:diageo )?special releases?": SPECIAL_RELEASE,
     r"pedro ximenez": "px",
     r"feis ile": FEIS_ILE,
     r"de luxe": "deluxe",

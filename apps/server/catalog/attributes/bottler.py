@@ -13,6 +13,8 @@ BOTTLER_COLUMNS = ("name", "aliases", "series", "is_retailer")
 
 _CUSTOMER_BEFORE_PATTERN = re.compile(r" / |\b(?:for|to|selected by|imported by)\s*(?:the\s*)?$")
 _CUSTOMER_AFTER_PATTERN = re.compile(r"\s*exclusive")
+# In "17 Year Old Master's Keep", "Old" belongs to the age and not to the series Old Master's.
+_AGE_OLD_PATTERN = re.compile(r"(?:(?<=year.)|(?<=years.)|(?<=yr.)|(?<=yrs.))old\b", re.DOTALL)
 _COMPANY_SUFFIX_PATTERN = re.compile(
     r"(?:[ ,]*(?:(?:scotch )?(?:whisky )?(?:(?:&|and) )?(?:co|company)|ltd|limited(?! [er]))\b\.?)+"
 )
@@ -32,7 +34,7 @@ def extract_bottler(text: WorkingText) -> Bottler:
     matches = _get_bottler_index().find_phrases([token for token, _, _ in tokens])
     for match in sorted(matches, key=lambda match: match.value.is_retailer):
         start, end = tokens[match.start][1], tokens[match.end - 1][2]
-        if name not in (None, match.value.name):
+        if name not in (None, match.value.name) or _AGE_OLD_PATTERN.match(text.folded, start):
             continue
         if match.value.is_retailer and _is_customer(text.folded, start, end):
             continue

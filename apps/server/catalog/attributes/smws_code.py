@@ -9,7 +9,7 @@ from catalog.data_files import DATA_DIRECTORY, read_data_rows
 SMWS_BOTTLER = "Scotch Malt Whisky Society"
 SMWS_COLUMNS = ("code", "brand")
 
-_SOCIETY_PATTERN = re.compile(r"smws|malt\s*whisky\s*society|society\s*(?:single\s*)?cask")
+_SOCIETY_PATTERN = re.compile(r"smws|malt\s*whisky\s*society|society\s*(?:single\s*)?cask|outturn")
 _CODE_PATTERN = re.compile(
     r"(?:(?:cask\s*)?no[.:]*\s*|#|(?<![a-z\d.]))(?P<code>(?:[a-z]{1,2})?\d{1,3}\.\d{1,3})"
     r"(?!\d|\.\d| *(?:%|°|vol|abv|proof|c?l\b|lit))"

@@ -18,7 +18,9 @@ _ABV_PATTERN = re.compile(
     rf"(?:%(?! *(?:rye|corn|wheat|malt|barley|sherry))(?: *{_ALCOHOL})?(?:[ /]*{_VOLUME})?"
     rf"|°? *(?:g\.?l\b\.?|gradi)|{_VOLUME}|度)"
 )
-_PROOF_PATTERN = re.compile(rf"{_NUMBER}\s*(?P<degree>°)?\s*(?P<us>u\.?s\.?\s*)?(?:proof|prf|pf\b|pr\b)")
+_PROOF_PATTERN = re.compile(
+    rf"{_NUMBER}\s*(?P<degree>°)?\s*(?P<us>u\.?s\.?\s*)?(?:proof|prf|pf\b|pr\b)"
+)
 _BRITISH_PATTERN = re.compile(r"scotch|scotland|26\s*2/3")
 
 

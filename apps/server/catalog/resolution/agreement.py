@@ -2,7 +2,14 @@
 
 from catalog.resolution.starter_entry import StarterEntry
 from catalog.resolution.title import Title
-from catalog.terms import CASK_STRENGTH, FEIS_ILE, LIMITED, STYLE_TERMS, UNCHILLFILTERED
+from catalog.terms import (
+    CASK_STRENGTH,
+    FEIS_ILE,
+    LIMITED,
+    SPECIAL_RELEASE,
+    STYLE_TERMS,
+    UNCHILLFILTERED,
+)
 
 # Covers rounding and proof conversion: 45.7, 45.8 and 46% are one strength.
 ABV_TOLERANCE = 0.35
@@ -13,6 +20,8 @@ MIN_UNCHILLFILTERED_ABV = 46
 MAX_LIMITED_RELEASE_PRIOR = 3
 MAX_ONE_OFF_PRIOR = 2
 MIN_ONE_OFF_ABV = 47
+# An entry's facts can explain these terms, though its names lack them.
+CONDITIONAL_TERMS = frozenset({CASK_STRENGTH, FEIS_ILE, LIMITED, UNCHILLFILTERED})
 
 
 def is_same_abv(abv: float, other_abv: float) -> bool:
@@ -50,10 +59,13 @@ def agrees_in_style(title: Title, entry: StarterEntry) -> bool:
 
 def explains_terms(title: Title, entry: StarterEntry) -> bool:
     """Return whether every distinctive term of the title is true of the entry."""
-    unexplained = title.identity.terms.distinctive - entry.allowed_terms
-    if not unexplained:
-        return True
     bottling = entry.bottling
+    is_special_release = SPECIAL_RELEASE in title.identity.terms.descriptive
+    if is_special_release and bottling.prior > MAX_LIMITED_RELEASE_PRIOR:
+        return False
+    unexplained = title.identity.terms.distinctive - entry.allowed_terms
+    if not unexplained or not unexplained <= CONDITIONAL_TERMS:
+        return not unexplained
     is_named = bool(entry.identity.terms.distinctive or entry.identity.years)
     if (bottling.abv or 0) >= MIN_CASK_STRENGTH_ABV or (
         bottling.abv is None and entry.identity.years

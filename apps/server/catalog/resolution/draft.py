@@ -4,7 +4,7 @@ from dataclasses import dataclass, replace
 
 from catalog.identity import Identity, append_abv_to_id, build_catalog_id
 from catalog.models import Bottling
-from catalog.resolution.brand_matcher import Candidate, agrees_apart_from_abv
+from catalog.resolution.candidates import Candidate, agrees_apart_from_abv
 from catalog.resolution.display_name import clean_name
 from catalog.resolution.starter_entry import StarterEntry
 from catalog.resolution.title import Title

@@ -8,55 +8,71 @@ ACCESSORY = (
     r"(?:(?:\w+ )?(?:glass(?:es)?|tumblers?|jugs?|prints?|coasters?|stoppers?)|glencairns?)\b"
 )
 _COUNT = r"(?:[2-9]|[1-9]\d)"
-_AGE = r"\d\d? ?(?:years?(?: old)?|yrs?|yo)"
-_VOLUME = r"\d ?(?:cl|ml|l|litres?)"
+_COUNT_OR_WORD = rf"(?:{_COUNT}|two|three|four|five|six|twelve)"
+_AGE_UNIT = r" ?(?:years?(?: old)?|yrs?|yo)\b"
+_OLD_UNIT = r" ?(?:years? old|yo)\b"
 
-_PATTERNS = {
+# Each pattern starts at a word boundary of "<title> ; <size>".
+_PATTERNS_BY_REASON = {
     SkipReason.NOT_A_BOTTLE: (
-        r"^book\b|\bwater jug(?<!with water jug)(?<!& water jug)(?<!and water jug)"
-        r"|^[a-z' ]+(?<!with)(?<!and)(?<!to)(?<!hour) (?:glass(?:es)?|tumblers?|jug) ;|\bbook(?::| by\b)|\b(?:hardback|paperback|poster|t-shirt|voucher|tickets?"
-        r"|notelets|bar mirror|ashtray|ice bucket|cask end|(?:box|tube|tin|glass(?:es)?) only)\b"
+        r"^book\b|book(?::| by\b)",
+        r"(?:hardback|paperback|notelets|poster|t-shirt|voucher|tickets?|bar mirror|ashtray)\b",
+        r"(?:ice bucket|cask end|(?:box|tube|tin|glass(?:es)?) only)\b",
+        r"(?<!with )(?<!& )(?<!and )water jug",
+        r"^(?!.* (?:with|and|to) )[a-z' ]+ (?:glass(?:es)?|tumblers?|jug) ;",
     ),
     SkipReason.WHOLE_CASK: (
-        r"\b(?:(?:whole|full|entire) (?:cask|barrel|hogshead|butt)|cask (?:share|of whiske?y)|^cask of"
-        r"|(?<!bottled.)(?<!bottle.)(?:in|under) bond|rla|ola|bulk lit(?:re|er)s?|regauged"
-        r"|approx\w*\.? \d+ bottles|(?<!\d[.,])(?:[2-9]\d|\d{3})(?:\.\d+)? ?(?:lit(?:re|er)s?|l(?![\w'.])))\b"
+        r"(?:whole|full|entire) (?:cask|barrel|hogshead|butt)\b",
+        r"^cask of\b|cask (?:share|of whiske?y)\b",
+        r"(?<!bottled.)(?<!bottle.)(?:in|under) bond\b",
+        r"(?:rla|ola|bulk lit(?:re|er)s?|regauged|approx\w*\.? \d+ bottles)\b",
+        r"(?<!\d[.,])(?:[2-9]\d|\d{3})(?:\.\d+)? ?(?:lit(?:re|er)s?\b|l(?![\w'.]))",
     ),
     SkipReason.MULTIPLE_BOTTLES: (
-        rf"(?<![\d.#])(?<![a-z]){_COUNT} ?[x×](?![a-z])(?! ?{ACCESSORY})"
-        rf"|(?<![a-z])(?<!glasses )[x×] ?{_COUNT}(?![\d.+]| ?(?:cl|ml|years?|{ACCESSORY}))"
-        rf"|(?<!of )(?<![\d,])\b(?:{_COUNT}|two|three|four|five|six|twelve)"
-        r"[ -](?:bottles?\b(?! ?[#n])|pack\b|pk\b)"
-        rf"|\b(?:(?:set|case|lot|pair|collection) of (?:{_COUNT}|two|three|four|five|six)\b"
-        rf"(?! {ACCESSORY})"
-        r"|pair\b|(?:twin|triple|multi)[ -]?pack|(?:complete|full|tasting) set|job lot|mixed lot)"
-        rf"|{_VOLUME} ?(?:[&+]|and) ?\d[\d.]* ?(?:cl|ml|l|x)"
-        rf"|\({_COUNT}\)|\b(?P<age>\d\d?) ?(?:years? old|yo)\b.* (?!(?P=age)\D)\d\d? ?(?:years? old|yo)\b"
-        rf"|(?:\b\d\d|{_AGE}) ?(?:[&+]|and) ?{_AGE}"
-        r"|(?:\bwith|\+|\bincl\w*\.?) [\w &]{0,40}\bmini(?:ature)?s?\b"
+        # "2 x 70cl" and "x 3", but not "2 x Glasses".
+        rf"(?<![.#]){_COUNT} ?x(?![a-z])(?! ?{ACCESSORY})",
+        rf"(?:\d+(?:cl|ml))?(?<!glasses )x ?{_COUNT}(?![\d.+]| ?(?:cl|ml|years?|{ACCESSORY}))",
+        rf"(?<=\(){_COUNT}\)",
+        rf"(?<!of )(?<!,){_COUNT_OR_WORD}[ -](?:bottles?\b(?! ?[#n])|pack\b|pk\b)",
+        rf"(?:set|case|lot|collection) of {_COUNT_OR_WORD}\b(?! {ACCESSORY})",
+        rf"pair\b(?! of {ACCESSORY})",
+        r"(?:twin|triple|multi)[ -]?pack|(?:complete|full|tasting) set|(?:job|mixed) lot",
+        # "70cl + 5cl", "10 & 17 Year Old", and two different ages.
+        r"[\d.]+ ?(?:cl|ml|l|litres?) ?(?:[&+]|and) ?\d[\d.]* ?(?:cl|ml|l|x)",
+        rf"\d\d?(?:{_AGE_UNIT})? ?(?:[&+]|and) ?\d\d?{_AGE_UNIT}",
+        rf"(?P<age>\d\d?){_OLD_UNIT}.* (?!(?P=age)\D)\d\d?{_OLD_UNIT}",
+        r"(?:with |incl\w*\.? |(?<=\+ ))[\w &]{0,40}\bmini(?:ature)?s?\b",
     ),
-    SkipReason.SIGNED: r"\b(?:signed|autographed)\b",
-    SkipReason.EMPTY: r"\b(?:empty|dummy|display (?:bottle|only)|no contents?)\b",
+    SkipReason.SIGNED: (r"(?:signed|autographed)\b",),
+    SkipReason.EMPTY: (r"(?:empty|dummy|display (?:bottle|only)|no contents?)\b",),
     SkipReason.OPENED: (
-        r"\b(?:opened|unsealed|open bottle|part(?:ly|ially)? (?:full|consumed|drunk)|half full)\b"
-        r"|\(open\)|(?<!the)(?<!ladies) open ;"
+        r"(?:opened|unsealed|open bottle|half full)\b",
+        r"part(?:ly|ially)? (?:full|consumed|drunk)\b",
+        r"(?<!the )(?<!ladies )open(?:\)| ;)",
     ),
     SkipReason.DAMAGED: (
-        r"\b(?:damaged?|leak(?:ing|ed|age)|cracked|ullaged?|evaporat\w+|seepage"
-        r"|low (?:fill|level)|(?:fill|level) low|(?:broken|torn|split) (?:seal|cork|capsule|label)"
-        r"|(?:seal|cork|capsule) broken|(?:no|missing) label|label missing)\b"
+        r"(?:damaged?|leak(?:ing|ed|age)|cracked|ullaged?|evaporat\w+|seepage)\b",
+        r"(?:low (?:fill|level)|(?:fill|level) low|(?:no|missing) label|label missing)\b",
+        r"(?:broken|torn|split) (?:seal|cork|capsule|label)|(?:seal|cork|capsule) broken",
     ),
-    SkipReason.SAMPLE: r"(?<!duty paid )\bsamples?\b(?! room)",
+    # A "Duty Paid Sample" is a full bottle from the warehouse, and "Sample Room" is a range.
+    SkipReason.SAMPLE: (r"(?<!duty paid )samples?\b(?! room)",),
 }
-_CONDITION_PATTERNS = {reason: re.compile(pattern) for reason, pattern in _PATTERNS.items()}
+_CONDITION_PATTERN = re.compile(
+    r"\b(?=\w)(?:{})".format(
+        "|".join(
+            f"(?P<{reason.name}>{'|'.join(patterns)})"
+            for reason, patterns in _PATTERNS_BY_REASON.items()
+        )
+    )
+)
 _CASK_SIZE_PATTERN = re.compile(r"cask|barrel|hogshead|butt|octave|puncheon")
 
 
 def check_lot_condition(folded_title: str, folded_size: str) -> None:
     """Raise SkippedLotError unless the lot is one sealed, undamaged bottle."""
-    text = f"{folded_title} ; {folded_size}"
-    for reason, pattern in _CONDITION_PATTERNS.items():
-        if pattern.search(text):
-            raise SkippedLotError(reason)
+    match = _CONDITION_PATTERN.search(f"{folded_title} ; {folded_size}".replace("×", "x"))
+    if match and match.lastgroup:
+        raise SkippedLotError(SkipReason[match.lastgroup])
     if _CASK_SIZE_PATTERN.search(folded_size):
         raise SkippedLotError(SkipReason.WHOLE_CASK)

@@ -16,7 +16,7 @@ class SpellingCorrector:
     def __init__(self, names: Iterable[str]) -> None:
         self._words: set[str] = set()
         self._pairs_by_compound: dict[str, str] = {}
-        for words in map(tokenize_text, set(names)):
+        for words in map(tokenize_text, names):
             self._words.update(filter(str.isalpha, words))
             pairs = (pair for pair in pairwise(words) if "".join(pair).isalpha())
             self._pairs_by_compound.update({"".join(pair): " ".join(pair) for pair in pairs})

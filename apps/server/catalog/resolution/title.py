@@ -9,30 +9,16 @@ from catalog.attributes.strength import ABV_PER_BRITISH_DEGREE
 from catalog.attributes.working_text import GAP
 from catalog.identity import Identity
 from catalog.models import Brand
-from catalog.resolution.lot_condition import ACCESSORY
 from catalog.resolution.lot_size import get_lot_volume, has_imperial_size
 from catalog.resolution.outcomes import SkippedLotError, SkipReason
+from catalog.resolution.title_noise import remove_noise
 from catalog.terms import AMERICAN_COUNTRY, build_terms, canonicalize_words
-from catalog.text import tokenize_text
+from catalog.text import normalize_text, tokenize_text
 
 # Britain and the United States changed to metric bottles in 1980.
 IMPERIAL_ERA = "pre-1980"
 
 _OFFICIAL_PATTERN = re.compile(r"\b(?:original|official|distillery) bottling\b", re.IGNORECASE)
-# Importers, markets, packaging and lot codes, none of which changes the release.
-_NOISE_PATTERN = re.compile(
-    r"[/-] [^/\d-]*(?<!moon) imports?\b|\b(?:us|usa|uk|eu|\w+(?:ese|ian|an|ch|ish)) (?:import|market)\b"
-    r"|/ (?:uk|usa?|europe|export|taiwan|japan|asia|germany|france) *$"
-    r"|(?<=distillers edition )[a-z]{1,3}[-.:;]\S*\d\S*"
-    r"|^\W*(?:(?:whiske?y|distill(?:ing|ery|ers)) )?(?:co|company)\b\.?"
-    r"|\b(?:includes|including)\b.*"
-    rf"|(?:(?:\bwith|\bw/|\band|[&+,]) *(?:(?:\d|a|two) *x? *)?|\b\d *x *){ACCESSORY}"
-    r"(?: x ?\d| set| pack)?"
-    r"|\b(?:(?:with|in|no|without) )?(?:(?:gift|wooden|presentation|original) "
-    r"(?:box|pack|set|tin|tube|case)|boxed|unboxed)\b|\b(?:with|in|no|without) (?:box|tube|tin)\b"
-    r"|\b1 ?x(?= ?\d)|\b(?:unopened|sealed)\b",
-    re.IGNORECASE,
-)
 _OLD_LABEL_PATTERN = re.compile(
     r"(?<!^)(?<!year )(?<!years )(?<!year-)\b(?:old(?:er)?|previous|discontinued) "
     r"(?:bottling|bottle|label|style|presentation|version)\b",
@@ -67,10 +53,15 @@ class Title:
         return None if is_bare_year and not attributes.bottling_year else attributes.vintage
 
 
-def read_title(brand: Brand, text: str, folded_size: str, abv: float | None) -> list[Title]:
-    """Return the readings of a title. A bottling that the catalog lacks takes the last one."""
+def read_title(
+    brand: Brand, text: str, folded_size: str, abv: float | None, official_names: str
+) -> list[Title]:
+    """Return the readings of a title. A bottling that the catalog lacks takes the last one.
+
+    `official_names` is the normalized text of the brand's official expressions.
+    """
     text, official_count = _OFFICIAL_PATTERN.subn(" ", text)
-    text = _SHORT_DECADE_PATTERN.sub(r"19\1s", _NOISE_PATTERN.sub(" ", text))
+    text = _SHORT_DECADE_PATTERN.sub(r"19\1s", remove_noise(text))
     text, old_label_count = _OLD_LABEL_PATTERN.subn(" ", text)
     attributes = parse_attributes(text)
     if old_label_count and not (attributes.era or attributes.vintage or attributes.bottling_year):
@@ -81,16 +72,23 @@ def read_title(brand: Brand, text: str, folded_size: str, abv: float | None) -> 
         readings.append(parse_attributes(aged_text))
 
     if attributes.bottler and not attributes.smws_code:
-        # "Ardbeg Provenance" is official, though Douglas Laing has a series of that name.
         official_readings = [_read_as_official(reading, brand) for reading in readings]
-        is_official = official_count or attributes.bottler == brand.distillery
-        readings = official_readings if is_official else official_readings + readings
+        if official_count or attributes.bottler == brand.distillery:
+            readings = official_readings
+        elif _is_official_name(attributes, official_names):
+            readings = official_readings + readings
     return [_build_title(brand, text, reading, folded_size, abv) for reading in readings]
 
 
 def _add_age_unit(text: str) -> str | None:
     aged_text, count = _LEADING_AGE_PATTERN.subn(r"\1 Year Old ", text)
     return aged_text if count else None
+
+
+def _is_official_name(attributes: Attributes, official_names: str) -> bool:
+    """Return True for "Ardbeg Provenance", though Douglas Laing has a series of that name."""
+    sources = (attributes.sources.get(name, "") for name in ("bottler", "series"))
+    return all(normalize_text(source) in official_names for source in sources)
 
 
 def _read_as_official(attributes: Attributes, brand: Brand) -> Attributes:

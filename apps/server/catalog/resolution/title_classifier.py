@@ -5,7 +5,8 @@ from collections.abc import Iterable
 from catalog.drink_type import find_other_drink
 from catalog.models import Bottling, Brand
 from catalog.resolution.brand_finder import BrandedTitle, BrandFinder
-from catalog.resolution.brand_matcher import BrandMatcher, select_match
+from catalog.resolution.brand_matcher import BrandMatcher
+from catalog.resolution.candidates import select_match
 from catalog.resolution.draft import Draft, build_draft
 from catalog.resolution.lot_condition import check_lot_condition
 from catalog.resolution.other_drinks import is_other_drink
@@ -47,7 +48,8 @@ class TitleClassifier:
     ) -> Bottling | Draft | None:
         matcher = self._get_matcher(branded_title.brand)
         text = matcher.spelling_corrector.correct_text(branded_title.text)
-        for title in read_title(branded_title.brand, text, folded_size, abv):
+        titles = read_title(branded_title.brand, text, folded_size, abv, matcher.official_names)
+        for title in titles:
             candidates = matcher.find_candidates(title)
             if entry := select_match(title, candidates) or matcher.find_only_release(title):
                 return entry.bottling
