@@ -12,6 +12,11 @@ const ES_MODULE_PACKAGES = [
 module.exports = {
   preset: "jest-expo",
   resolver: "react-native-worklets/jest/resolver",
+  moduleNameMapper: {
+    // Jest ignores the "react-native" entry point that Metro uses, and only that one gets worklets.
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+  },
   testMatch: ["<rootDir>/src/__tests__/**/*.test.{ts,tsx}"],
   setupFilesAfterEnv: ["<rootDir>/src/__tests__/helpers/setup.ts"],
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join("|")}))`],
