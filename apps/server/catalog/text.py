@@ -42,9 +42,16 @@ def find_tokens(folded_text: str) -> list[tuple[str, int, int]]:
     ]
 
 
+def split_words(folded_text: str) -> list[str]:
+    return [
+        "and" if word == "&" else word.replace("'", "")
+        for word in _TOKEN_PATTERN.findall(folded_text)
+    ]
+
+
 def tokenize_text(text: str) -> list[str]:
     """Split into lower-case words without accents: "Jack Daniel's No.7" is jack daniels no 7."""
-    return [token for token, _, _ in find_tokens(fold_text(clean_text(text)))]
+    return split_words(fold_text(clean_text(text)))
 
 
 def normalize_text(text: str) -> str:

@@ -10,7 +10,7 @@ from catalog.attributes.strength import extract_strength
 from catalog.attributes.volume import extract_volume
 from catalog.attributes.working_text import WorkingText
 from catalog.attributes.years import extract_years
-from catalog.text import find_tokens
+from catalog.text import split_words
 
 
 @dataclass(frozen=True, slots=True)
@@ -69,6 +69,6 @@ def parse_attributes(text: str) -> Attributes:
         series=bottler.series,
         smws_code=smws_code,
         sources=working_text.sources,
-        words=tuple(token for token, _, _ in find_tokens(working_text.folded)),
-        remainder=working_text.get_remainder(),
+        words=tuple(split_words(working_text.folded)),
+        remainder=working_text.remainder,
     )

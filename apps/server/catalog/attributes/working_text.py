@@ -10,11 +10,13 @@ class WorkingText:
     """Text from which each extractor consumes its attribute, so no number is read twice.
 
     Patterns run on `folded` (lower case, no accents), whose indexes equal those of `original`.
+    `remainder` is the unconsumed text in its original spelling.
     """
 
     def __init__(self, text: str) -> None:
         self.original = clean_text(text)
         self.folded = fold_text(self.original)
+        self.remainder = self.original
         self.sources: dict[str, str] = {}
 
     def consume_match(self, match: re.Match[str], attribute_name: str | None = None) -> None:
@@ -24,9 +26,6 @@ class WorkingText:
         """Remove the span, and record it if it is the first source of `attribute_name`."""
         if attribute_name:
             self.sources.setdefault(attribute_name, " ".join(self.original[start:end].split()))
-        self.folded = self.folded[:start] + GAP * (end - start) + self.folded[end:]
-
-    def get_remainder(self) -> str:
-        """Return the unconsumed text in its original spelling, with GAP for consumed characters."""
-        characters = zip(self.original, self.folded, strict=True)
-        return "".join([GAP if folded == GAP else original for original, folded in characters])
+        gap = GAP * (end - start)
+        self.folded = self.folded[:start] + gap + self.folded[end:]
+        self.remainder = self.remainder[:start] + gap + self.remainder[end:]

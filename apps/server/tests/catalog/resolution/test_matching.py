@@ -1,0 +1,116 @@
+import pytest
+
+from catalog.resolution import BottlingResolver, SkipReason, Status
+
+
+def assert_match(resolution, expected_id):
+    assert (resolution.status, resolution.catalog_id) == (Status.MATCHED, expected_id)
+
+
+@pytest.mark.parametrize(
+    "title",
+    [
+        "Lagavulin 16 Year Old",
+        "LAGAVULIN - 16YR SINGLE MALT",
+        "The Lagavulin Aged Sixteen Years Islay Single Malt Scotch Whisky 43% 75cl",
+        "16 Year Old Lagavulin",
+        "Lagavulin 16",
+        "Lagavulin 16 Year Old / US Import",
+        "Lagavulin 16 Year Old / Rinaldi Import",
+        "Lagavulin 16 Year Old / Bottle #52",
+        "Lagavulin 16 Year Old, 2 x Glasses",
+        "Lagavulin 16 Year Old &amp; Water Jug",
+        "Lagavulin Original Bottling 16 years old 40% vol",
+    ],
+)
+def test_spellings_of_the_standard_bottle_match_it(resolver, title):
+    assert_match(resolver.resolve_title(title), "lagavulin-16")
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_id"),
+    [
+        ("Lagavulin 16 Year Old 1980's", "lagavulin-16-1980s"),
+        ("Lagavulin 16 Year Old '80s", "lagavulin-16-1980s"),
+        ("Lagavulin 16 Year Old bottled 1988", "lagavulin-16-1980s"),
+        ("Lagavulin 16 Year Old 1L", "lagavulin-16-litre"),
+        ("Aberlour Abunadh Batch No. 038", "abunadh-38"),
+        ("Macallan 18 Year Old 1997", "macallan-18-1997"),
+    ],
+)
+def test_era_size_batch_and_vintage_select_the_release(resolver, title, expected_id):
+    assert_match(resolver.resolve_title(title), expected_id)
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_id"),
+    [
+        ("Macallan Sherry Wood 12 Years", "macallan-12-sherry"),
+        ("Macallan Edition Number Six", "macallan-edition-6"),
+        ("Macallan No.6", "macallan-6"),
+        ("Nikka Coffey Grain Whisky", "coffey-grain"),
+        ("Johnnie Walker Black", "walker-black"),
+        ("Wild Turkey 101 Proof Kentucky Straight Bourbon", "wild-turkey-101"),
+        ("Glen Dronach 18 Allardice", "glendronach-18"),
+        ("Ardbeg Ten", "ardbeg-10"),
+        ("Ardbeg Uigedail", "ardbeg-uigeadail"),
+        ("Aberlour A Bunadh Batch 39", "abunadh-39"),
+    ],
+)
+def test_name_selects_the_release(resolver, title, expected_id):
+    assert_match(resolver.resolve_title(title), expected_id)
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_id"),
+    [
+        ("Suntory Yamazaki 12 Year Old", "yamazaki-12"),
+        ("山崎12年", "yamazaki-12"),
+        ("Black Bowmore 1964", "black-bowmore"),
+    ],
+)
+def test_brand_is_found_after_other_words_and_in_native_script(resolver, title, expected_id):
+    assert_match(resolver.resolve_title(title), expected_id)
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_id"),
+    [
+        ("Ardbeg Galileo", "ardbeg-galileo"),
+        ("Yellow Spot Irish Whiskey", "yellow-spot"),
+        ("Pappy Van Winkle 15 Year Old", "pappy-15"),
+    ],
+)
+def test_title_may_omit_what_only_one_release_can_be(resolver, title, expected_id):
+    assert_match(resolver.resolve_title(title), expected_id)
+
+
+def test_one_off_release_matches_with_an_age_and_year_that_the_catalog_lacks(resolver):
+    assert_match(resolver.resolve_title("Ardbeg Ardbog 10 Year Old 2013 Release"), "ardbeg-ardbog")
+
+
+def test_official_name_that_is_also_a_bottlers_series_matches(resolver):
+    assert_match(resolver.resolve_title("Ardbeg 1974 Provenance"), "ardbeg-provenance")
+
+
+def test_size_column_selects_the_release(resolver):
+    assert_match(resolver.resolve_title("Lagavulin 16 Year Old", "1 litre"), "lagavulin-16-litre")
+
+
+@pytest.mark.parametrize("size", ["70cl", "750", "0,7", "Full Size", "n/a", ""])
+def test_full_bottle_sizes_are_one_size(resolver, size):
+    assert_match(resolver.resolve_title("Lagavulin 16 Year Old", size), "lagavulin-16")
+
+
+def test_price_list_mode_creates_nothing(catalog):
+    resolver = BottlingResolver(can_create=False)
+
+    resolution = resolver.resolve_title("Lagavulin 21 Year Old")
+
+    assert (resolution.reason, resolver.save_created_bottlings()) == (SkipReason.NOT_IN_CATALOG, 0)
+
+
+def test_contradicting_abv_column_prevents_the_match(catalog):
+    resolution = BottlingResolver(can_create=False).resolve_title("ARDBEG 10YR", abv=57.1)
+
+    assert resolution.reason == SkipReason.NOT_IN_CATALOG
