@@ -48,5 +48,12 @@ export function SearchField({ label, style, ...props }: SearchFieldProps) {
 
 const styles = StyleSheet.create({
   field: { flexDirection: "row", alignItems: "center", gap: 8, paddingStart: 12, borderRadius: 22 },
-  input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, fontSize: 15, outlineWidth: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    fontSize: 15,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
 });

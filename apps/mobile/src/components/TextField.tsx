@@ -77,7 +77,15 @@ const styles = StyleSheet.create({
   field: { gap: 6 },
   box: { flexDirection: "row", alignItems: "center", borderWidth: 1, borderRadius: 12 },
   prefix: { marginStart: 12, fontSize: 16 },
-  input: { flex: 1, minWidth: 0, minHeight: 46, padding: 12, fontSize: 16, outlineWidth: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    padding: 12,
+    fontSize: 16,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
   prefixed: { paddingStart: 4 },
   multiline: { minHeight: 88, textAlignVertical: "top" },
 });
