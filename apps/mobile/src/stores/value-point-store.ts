@@ -1,9 +1,8 @@
-import { format } from "date-fns";
 import { createStore } from "zustand";
 
 import { createKeyedQueue } from "@/lib/async/keyed-queue";
 import { type CollectionValuePoint, collectionValuePointSchema } from "@/lib/collection/bottle";
-import { computeCollectionTotal, getSnapshotValue } from "@/lib/collection/collection-total";
+import { createValuePoint } from "@/lib/collection/value-point";
 import { createRecordTable } from "@/services/record-table";
 import type { Services } from "@/services/services";
 
@@ -54,13 +53,8 @@ export function createValuePointStore(
 
         const { currency } = settings.getState();
         const { unitsPerEuro } = exchangeRates.getState();
-        const { total, lines } = computeCollectionTotal(records, currency, unitsPerEuro);
-        const isRateMissing = lines.some(
-          (line) => !line.unitValue && getSnapshotValue(line.record),
-        );
-        if (isRateMissing) return;
-
-        const point = { date: format(new Date(), "yyyy-MM-dd"), total: total.amount, currency };
+        const point = createValuePoint(records, currency, unitsPerEuro, new Date());
+        if (!point) return;
         await enqueueTask(point.date, () => table.write(point.date, point));
         publishPoints([point]);
       },

@@ -1,3 +1,5 @@
+import { StyleSheet, View } from "react-native";
+
 import { Button } from "@/components/Button";
 import { Notice } from "@/components/Notice";
 import { ValueCard } from "@/components/valuation/ValueCard";
@@ -58,7 +60,14 @@ export function SnapshotCard({ record: { bottle, snapshot }, onFindMatch }: Snap
       {isOnline && refresh.isError && refresh.variables.catalogId === catalogId && (
         <Notice icon="alert-outline" message={describeRefreshError(refresh.error, t)} />
       )}
-      <ValueCard estimate={snapshot} catalogId={catalogId} showsDate action={action} />
+      <ValueCard
+        estimate={snapshot}
+        catalogId={catalogId}
+        showsDate
+        action={<View style={styles.action}>{action}</View>}
+      />
     </>
   );
 }
+
+const styles = StyleSheet.create({ action: { maxWidth: "100%", marginVertical: 6 } });

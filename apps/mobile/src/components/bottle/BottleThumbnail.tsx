@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { useAppTheme } from "@/hooks/use-app-theme";
 
-const HEIGHT_PER_WIDTH = 1.25;
+const HEIGHT_PER_WIDTH = 1.3;
 
 type BottleThumbnailProps = { photoUri: string | null; width?: number };
 

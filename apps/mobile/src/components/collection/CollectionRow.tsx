@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: 14,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: 11,
+    paddingVertical: 10,
   },
   titles: { flex: 1, gap: 1 },
 });

@@ -8,13 +8,13 @@ import { Touchable } from "@/components/Touchable";
 import { useIsPro } from "@/hooks/use-is-pro";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useOpenPaywall } from "@/hooks/use-open-paywall";
-import { joinFacts } from "@/lib/collection/bottle-name";
 import type { CollectionTotal } from "@/lib/collection/collection-total";
+import { describeCounts } from "@/lib/collection/describe-counts";
 
 type CollectionSummaryProps = { collectionTotal: CollectionTotal };
 
 export function CollectionSummary({ collectionTotal }: CollectionSummaryProps) {
-  const { total, bottleCount, unpricedCount } = collectionTotal;
+  const { total, bottleCount } = collectionTotal;
   const { t, formatMoney } = useLocalizer();
   const router = useRouter();
   const isPro = useIsPro();
@@ -32,10 +32,7 @@ export function CollectionSummary({ collectionTotal }: CollectionSummaryProps) {
         {formatMoney(total, "always")}
       </Text>
       <Text variant="secondary" color="onSummaryVariant">
-        {joinFacts([
-          t("collection.bottleCount", { count: bottleCount }),
-          unpricedCount > 0 && t("collection.unpricedCount", { count: unpricedCount }),
-        ])}
+        {describeCounts(collectionTotal, t)}
       </Text>
     </GradientCard>
   );

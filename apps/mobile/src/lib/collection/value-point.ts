@@ -1,0 +1,18 @@
+import { format } from "date-fns";
+
+import type { UnitsPerEuro } from "@/lib/money/money";
+
+import type { BottleRecord, CollectionValuePoint } from "./bottle";
+import { computeCollectionTotal, getSnapshotValue } from "./collection-total";
+
+/** Returns null when an exchange rate is missing, since the total would chart as a false drop. */
+export function createValuePoint(
+  records: BottleRecord[],
+  currency: string,
+  unitsPerEuro: UnitsPerEuro,
+  now: Date,
+): CollectionValuePoint | null {
+  const { total, lines } = computeCollectionTotal(records, currency, unitsPerEuro);
+  if (lines.some(({ record, unitValue }) => !unitValue && getSnapshotValue(record))) return null;
+  return { date: format(now, "yyyy-MM-dd"), total: total.amount, currency };
+}
