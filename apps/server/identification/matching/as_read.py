@@ -1,28 +1,28 @@
 """Describes a whisky from its label alone, for when the catalog does not list it."""
 
-from collections.abc import Iterable
+import math
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 from catalog.attributes.age import NUMBER_WORDS
 from catalog.models import STANDARD_VOLUME_ML
 from identification.matching.index.entry import BrandEntry, Entry
+from identification.matching.label.display import format_words
 from identification.matching.label.facts import Number
 from identification.matching.label.label import Label
 from identification.matching.label.label_text import Line, Word
-from identification.matching.vocabulary import BOILERPLATE_WORDS, BRANDS_BY_OWNER
+from identification.matching.vocabulary import BOILERPLATE_WORDS, CASK_TYPE_WORDS
 from identification.matching.words import is_number, split_name
 
 MIN_NUMBER_STRENGTH = 0.4
-MIN_BOTTLER_STRENGTH = 0.5
-MIN_LINE_SALIENCE = 0.12
-MIN_BRAND_SALIENCE = 0.3
+CLEAR_BRAND_STRENGTH = 0.65
+MIN_BOTTLER_STRENGTH = 0.6
+MIN_LINE_SALIENCE = 0.2
+MIN_SINGLE_CASK_SALIENCE = 0.55
 # Further lines join the expression if they reach this share of the first line's salience.
-MIN_SALIENCE_SHARE = 0.35
+MIN_SALIENCE_SHARE = 0.45
 MAX_EXPRESSION_LINE_COUNT = 3
 MAX_EXPRESSION_WORD_COUNT = 7
-MIN_DISPLAY_QUALITY = 0.7
-_LOWER_CASE_WORDS = frozenset({"a", "and", "de", "du", "for", "in", "of", "on", "the"})
-_UPPER_CASE_WORDS = frozenset({"ii", "iii", "iv", "vi", "vii", "viii", "ix", "xo", "px", "str"})
 
 
 @dataclass(frozen=True, slots=True)
@@ -36,25 +36,24 @@ class AsRead:
 def read_bottling(label: Label, brand: BrandEntry, brand_words: tuple[Word, ...] = ()) -> AsRead:
     facts = label.facts
     named_words = find_brand_words(label, brand).union(brand_words)
-    bottler = label.bottler
-    if bottler and (
-        bottler.strength < MIN_BOTTLER_STRENGTH
-        or brand.name in BRANDS_BY_OWNER.get(bottler.name, ())
-        or named_words.issuperset(bottler.evidence.words or [None])
-    ):
+    bottler = label.find_independent_bottler(brand, named_words)
+    if bottler and bottler.strength < MIN_BOTTLER_STRENGTH:
         bottler = None
     if bottler:
-        named_words |= label.text.find_occurrences(bottler.name).union(bottler.evidence.words)
-    expression_words = _select_expression_words(label, named_words)
+        named_words |= _find_name_words(label, bottler.spellings)
+    # Bottler, age and vintage identify a single cask, so small print adds only noise to its name.
+    min_salience = MIN_SINGLE_CASK_SALIENCE if bottler else MIN_LINE_SALIENCE
+    expression_words = _select_expression_words(label, named_words, min_salience)
     series = bottler.series if bottler else ""
     cask_number = facts.attributes.smws_code or facts.attributes.cask_number
     entry = Entry(
         brand=brand,
-        expression=f"{series} {_format_words(expression_words)}".strip(),
+        expression=f"{series} {format_words(expression_words)}".strip(),
         bottler=bottler.name if bottler else "",
         edition=f"Cask {cask_number}" if cask_number else (facts.old_measure or "").title(),
         age_years=_select_number(facts.ages, brand),
         vintage=_select_number(facts.vintages, brand),
+        cask=_read_cask(label),
         abv=facts.abv,
         volume_ml=facts.volume_ml or STANDARD_VOLUME_ML,
     )
@@ -63,21 +62,25 @@ def read_bottling(label: Label, brand: BrandEntry, brand_words: tuple[Word, ...]
 
 def read_unlisted_brand(label: Label) -> AsRead | None:
     """Take the most prominent name on the label as a brand that the catalog lacks."""
+    if label.brands and label.brands[0].strength >= CLEAR_BRAND_STRENGTH:
+        return None
     bottler_words = set(label.bottler.evidence.words) if label.bottler else set()
-    saliences = _sum_line_saliences(label, bottler_words)
-    lines = [line for line, salience in saliences.items() if salience >= MIN_BRAND_SALIENCE]
+    lines = list(_rate_lines(label, bottler_words))
     if not lines:
         return None
     words = _trim_line(max(lines, key=lambda line: line.prominence), bottler_words)
     for reading in label.brands:
         if reading.evidence.quality > 0.6 and find_brand_words(label, reading.brand) >= {*words}:
             return None
-    return read_bottling(label, BrandEntry(_format_words(words)), words) if words else None
+    return read_bottling(label, BrandEntry(format_words(words)), words) if words else None
 
 
 def find_brand_words(label: Label, brand: BrandEntry) -> set[Word]:
-    """Return the label's words that spell `brand` or its parent, or a cut-off part of either."""
-    names = (*brand.spellings, brand.parent_name)
+    return _find_name_words(label, (*brand.spellings, brand.parent_name))
+
+
+def _find_name_words(label: Label, names: Sequence[str]) -> set[Word]:
+    """Return the label's words that spell one of `names`, or a cut-off part of one."""
     compact_names = "|".join("".join(split_name(name)) for name in names)
     fragments = {word for word in label.saliences if word.spelling.source in compact_names}
     return fragments.union(*map(label.text.find_occurrences, names))
@@ -95,19 +98,21 @@ def _select_number(numbers: list[Number], brand: BrandEntry) -> int | None:
     )
 
 
-def _select_expression_words(label: Label, named_words: set[Word]) -> tuple[Word, ...]:
+def _select_expression_words(
+    label: Label, named_words: set[Word], min_salience: float
+) -> tuple[Word, ...]:
     """Return the words of the most name-like lines, in reading order."""
-    age_lines = {age.line for age in label.facts.ages}
-    named_words = named_words | {
-        word for line in age_lines for word in line.words if word.text in NUMBER_WORDS
+    age_words = {
+        word for age in label.facts.ages for word in age.line.words if word.text in NUMBER_WORDS
     }
-    saliences = _sum_line_saliences(label, named_words)
-    min_salience = max(MIN_LINE_SALIENCE, MIN_SALIENCE_SHARE * max(saliences.values(), default=0))
+    named_words = named_words | age_words
+    saliences = _rate_lines(label, named_words)
+    min_salience = max(min_salience, MIN_SALIENCE_SHARE * max(saliences.values(), default=0))
     selected: dict[Line, tuple[Word, ...]] = {}
     for line in sorted(saliences, key=lambda line: -saliences[line]):
         words = _trim_line(line, named_words)
         previous_texts = [word.text for words in selected.values() for word in words]
-        is_repeated = all(word.spelling.source in "".join(previous_texts) for word in words)
+        is_repeated = any(word.text in "".join(previous_texts) for word in words[:1])
         if (
             saliences[line] >= min_salience
             and not is_repeated
@@ -118,12 +123,23 @@ def _select_expression_words(label: Label, named_words: set[Word]) -> tuple[Word
     return tuple(word for line in label.text.lines for word in selected.get(line, ()))
 
 
-def _sum_line_saliences(label: Label, named_words: set[Word]) -> dict[Line, float]:
+def _rate_lines(label: Label, named_words: set[Word]) -> dict[Line, float]:
+    """Return each line's salience, to which a long line's many words add little."""
     saliences: dict[Line, float] = {}
     for word, salience in label.saliences.items():
         if word not in named_words:
-            saliences[word.line] = saliences.get(word.line, 0) + salience
+            saliences[word.line] = math.hypot(saliences.get(word.line, 0), salience)
     return saliences
+
+
+def _read_cask(label: Label) -> str:
+    """Return a line such as "Refill Sherry Butt" if every word of it is legible."""
+    for line in label.text.lines:
+        words = _trim_line(line, set())
+        texts = {word.text for word in words}
+        if 1 < len(words) <= 5 and texts & CASK_TYPE_WORDS and all(w.quality == 1 for w in words):
+            return format_words(words)
+    return ""
 
 
 def _trim_line(line: Line, named_words: set[Word]) -> tuple[Word, ...]:
@@ -135,26 +151,3 @@ def _trim_line(line: Line, named_words: set[Word]) -> tuple[Word, ...]:
         if word.text not in BOILERPLATE_WORDS and not is_number(word.text) and len(word.text) > 1
     ]
     return tuple(words[indexes[0] : indexes[-1] + 1]) if indexes else ()
-
-
-def _format_words(words: Iterable[Word]) -> str:
-    """Return the words in title case, as printed unless their correction is near certain."""
-    text = ""
-    previous = None
-    for word in words:
-        is_corrected = MIN_DISPLAY_QUALITY <= word.quality < 1 and word.line.box.confidence < 0.99
-        shares_source = previous and (previous.line, previous.start) == (word.line, word.start)
-        if is_corrected or word.text != word.spelling.text:
-            text += f" {word.text}"
-        elif not shares_source:
-            is_piece = previous and (previous.line, previous.end) == (word.line, word.start)
-            is_doubtful_split = previous and is_piece and min(previous.quality, word.quality) < 1
-            text += ("" if is_doubtful_split else " ") + word.line.text[word.start : word.end]
-        previous = word
-    return " ".join(_capitalize_word(word, index) for index, word in enumerate(text.split()))
-
-
-def _capitalize_word(word: str, index: int) -> str:
-    if word.lower() in _UPPER_CASE_WORDS:
-        return word.upper()
-    return word.lower() if index and word.lower() in _LOWER_CASE_WORDS else word.capitalize()

@@ -1,10 +1,57 @@
 """The label snippets that a match shows as its evidence."""
 
+from dataclasses import replace
+
 from identification.matching.features import find_expression
 from identification.matching.index.entry import Entry
 from identification.matching.label.label import Label
+from identification.matching.words import split_name
 
 MIN_DETAIL_QUALITY = 0.5
+MIN_TERM_QUALITY = 0.75
+RELEASE_TERMS = (
+    "Cask Strength",
+    "Barrel Proof",
+    "Barrel Strength",
+    "Bottled in Bond",
+    "Single Barrel",
+    "Small Batch",
+    "Double Cask",
+    "Triple Cask",
+    "Pot Still",
+    "Single Grain",
+    "Limited Edition",
+)
+
+
+def complete_entry(label: Label, entry: Entry) -> Entry:
+    """Add what the label states and the catalog leaves open: batches differ in these details."""
+    attributes = label.facts.attributes
+    ages = [age.value for age in label.facts.ages if age.strength >= MIN_DETAIL_QUALITY]
+    batch = attributes.batch and f"Batch {attributes.batch}"
+    year = attributes.bottling_year
+    is_release = year and not attributes.sources["bottling_year"].isdigit()
+    return replace(
+        entry,
+        age_years=entry.age_years or (ages[0] if ages and entry.vintage else None),
+        edition=entry.edition
+        or batch
+        or (f"{year} Release" if is_release else "")
+        or _find_release_terms(label, entry),
+        abv=entry.abv or label.facts.abv,
+    )
+
+
+def _find_release_terms(label: Label, entry: Entry) -> str:
+    """Return the first two of RELEASE_TERMS that the label adds to the entry's name."""
+    name_words = set(split_name(f"{entry.brand.name} {entry.expression}"))
+    terms = [
+        term
+        for term in RELEASE_TERMS
+        if label.text.find_reading("".join(split_name(term))).quality >= MIN_TERM_QUALITY
+        and not name_words.issuperset(split_name(term))
+    ]
+    return ", ".join(terms[:2])
 
 
 def collect_details(label: Label, entry: Entry) -> tuple[str, ...]:

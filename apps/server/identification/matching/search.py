@@ -2,9 +2,13 @@
 
 import numpy as np
 from numpy.typing import NDArray
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
 
-from catalog.attributes import parse_attributes
-from catalog.text import GENERIC_WORDS
+from catalog.attributes import Attributes, parse_attributes
+from catalog.attributes.age import NUMBER_WORDS
+from catalog.models import STANDARD_VOLUME_ML
+from catalog.text import GENERIC_WORDS, clean_text
 from identification.matching.index.catalog_index import CatalogIndex
 from identification.matching.index.postings import Postings
 from identification.matching.index.store import get_index
@@ -17,6 +21,7 @@ MAX_TERM_COUNT = 10
 MIN_TYPO_LENGTH = 4
 MIN_TYPO_SIMILARITY = 0.74
 PREFIX_QUALITY = 0.85
+ALIAS_QUALITY = 0.9
 NUMBER_PREFIX_QUALITY = 0.4
 GENERIC_TERM_WEIGHT = 0.15
 # A bottling must match this share of the query's weight.
@@ -25,6 +30,8 @@ MIN_MATCHED_SHARE = 0.4
 TERM_SCORE = 8
 BRAND_SCORE = 1.5
 PRIOR_SCORE = 0.7
+OTHER_SIZE_SCORE = -4
+ABV_SCORE = 1
 # Among equal matches, the bottling with the fewest details that the query omits comes first.
 OMITTED_DETAIL_SCORE = -0.6
 # The score of "none of these", relative to a bottling that matches every term.
@@ -33,15 +40,20 @@ NO_MATCH_SCORE = -4
 
 def search_bottlings(query: str) -> list[Match]:
     index = get_index()
-    terms = _split_query(query, index)
+    attributes = parse_attributes(query)
+    terms = _split_query(query, attributes, index)
     if not terms or not len(index):
         return []
     weights = [GENERIC_TERM_WEIGHT if term in GENERIC_WORDS else 1 for term in terms]
     matched_weights = np.zeros(len(index), dtype=np.float32)
     brand_qualities = np.zeros(len(index), dtype=np.float32)
     omitted_counts = index.word_counts + (index.ages > 0) + (index.vintages > 0)
-    for term, weight, typos in zip(terms, weights, _find_typos(terms, index), strict=True):
+    for term, weight in zip(terms, weights, strict=True):
+        typos = _find_typos(term, index)
         by_brand = _rate_words(term, typos, index.brand_postings, len(index.brands))
+        # A brand's own name outranks an alias that contains it, such as "Aberlour-Glenlivet".
+        by_brand[index.brand_postings.get_rows(term)] *= ALIAS_QUALITY
+        by_brand[index.brand_name_postings.get_rows(term)] = 1
         brand_quality = by_brand[index.brand_indexes]
         own_quality = _rate_bottlings(term, typos, index)
         matched_weights += weight * np.maximum(brand_quality, own_quality)
@@ -53,6 +65,10 @@ def search_bottlings(query: str) -> list[Match]:
         TERM_SCORE * (matched_weights[rows] - sum(weights))
         + BRAND_SCORE * brand_qualities[rows]
         + PRIOR_SCORE * index.priors[rows]
+        + OTHER_SIZE_SCORE
+        * (index.volumes[rows] != (attributes.volume_ml or STANDARD_VOLUME_ML))
+        * (1 if attributes.volume_ml else 0.1)
+        + ABV_SCORE * (index.abvs[rows] == attributes.abv)
         + OMITTED_DETAIL_SCORE * np.maximum(omitted_counts[rows], 0)
     )
     odds = np.exp(scores)
@@ -63,36 +79,42 @@ def search_bottlings(query: str) -> list[Match]:
     ]
 
 
-def _split_query(query: str, index: CatalogIndex) -> list[str]:
+def _split_query(query: str, attributes: Attributes, index: CatalogIndex) -> list[str]:
     """Return the query's words, with "twelve years" or "12yo" as 12 and "glen livet" as one."""
-    attributes = parse_attributes(query)
+    text = " ".join(clean_text(query).split())
     if attributes.age_years:
-        query = query.replace(attributes.sources["age_years"], f" {attributes.age_years} ")
+        text = text.replace(attributes.sources["age_years"], f" {attributes.age_years} ")
+    if attributes.volume_ml:
+        text = text.replace(attributes.sources["volume_ml"], " ")
+    if attributes.abv and not attributes.proof:
+        text = text.replace(attributes.sources["abv"], " ")
     terms: list[str] = []
-    for word in split_name(query):
-        if terms and not is_number(word) and terms[-1] + word in index.lexicon:
-            joined = terms[-1] + word
-            if len(index.brand_postings.get_rows(joined)) or word not in index.lexicon:
-                terms[-1] = joined
-                continue
-        terms.append(word)
+    for word in split_name(text):
+        if terms and len(index.brand_postings.get_rows(terms[-1] + word)):
+            terms[-1] += word
+        else:
+            terms.append(word)
     return list(dict.fromkeys(terms))[:MAX_TERM_COUNT]
 
 
-def _find_typos(terms: list[str], index: CatalogIndex) -> list[dict[str, float]]:
-    """Return, for each term that is no known word, the words that it may be a typo of."""
-    texts = [
-        term if len(term) >= MIN_TYPO_LENGTH and term not in index.lexicon else "" for term in terms
-    ]
-    return index.lexicon.find_similar_words(texts, MIN_TYPO_SIMILARITY)
+def _find_typos(term: str, index: CatalogIndex) -> dict[str, float]:
+    """Return the words that `term` may be a typo of, or a mistyped beginning of."""
+    if len(term) < MIN_TYPO_LENGTH or is_number(term) or term in index.lexicon:
+        return {}
+    brand_words = index.brand_postings.words
+    similar_prefixes = process.extract(
+        term, [word[: len(term)] for word in brand_words], scorer=OSA.distance, score_cutoff=1
+    )
+    typos = {brand_words[position]: MIN_TYPO_SIMILARITY for _, _, position in similar_prefixes}
+    return typos | index.lexicon.find_similar_words([term], MIN_TYPO_SIMILARITY)[0]
 
 
 def _rate_bottlings(term: str, typos: dict[str, float], index: CatalogIndex) -> Scores:
     qualities = _rate_words(term, typos, index.bottling_postings, len(index))
-    if term.isdecimal() and len(term) <= 4 and int(term):
+    if number := int(term) if term.isdecimal() and len(term) <= 4 else NUMBER_WORDS.get(term):
         if len(term) == 1:
-            qualities[index.ages // 10 == int(term)] = NUMBER_PREFIX_QUALITY
-        qualities[(index.ages == int(term)) | (index.vintages == int(term))] = 1
+            qualities[index.ages // 10 == number] = NUMBER_PREFIX_QUALITY
+        qualities[(index.ages == number) | (index.vintages == number)] = 1
     return qualities
 
 

@@ -17,9 +17,11 @@ WHISKY_PHRASES = _split_words("singlemalt puremalt blendedmalt singlegrain strai
 # Wine and beer labels often state no drink type that catalog.drink_type knows.
 OTHER_DRINK_WORDS = _split_words(
     """
-    appellation bouteille domaine vignoble vigneron cru denominazione denominacion imbottigliato
-    vineyard vineyards winery brewery brewing brewed beers bier biere birra cerveza pilsner pilsener
-    agave anejo reposado botanicals juniper vsop liqueurs liquore aperitivo amaro
+    chateau bordeaux medoc cotes controlee cabernet sauvignon merlot pinot chardonnay riesling rioja
+    chianti hops agricole anejado licor appellation bouteille domaine vignoble vigneron cru
+    denominazione denominacion imbottigliato vineyard vineyards winery brewery brewing brewed beers
+    bier biere birra cerveza pilsner pilsener cocktails highballs agave anejo reposado botanicals
+    juniper vsop liqueurs liquore aperitivo amaro
     """
 )
 
@@ -32,17 +34,18 @@ BOILERPLATE_WORDS = (
         at on to is it its as or our this that has been are was not no non un only all under
         highland highlands lowland lowlands speyside islay campbeltown island islands isle orkney
         skye scottish ireland dublin tennessee canada japan india indian taiwan welsh wales england
-        usa america united states kingdom glasgow edinburgh london elgin banffshire argyll
-        frankfort bardstown louisville lynchburg county
-        est estd estb established since founded founder trade mark registered brand proprietors
-        alcohol volume abv proof ml cl litre liter contents net imported produced made produit
-        chill filtered filtration chillfiltered unchillfiltered unchill natural naturally colour
-        color coloured colouring added matured maturation mellowed crafted handcrafted hand
-        distiller distillers distillation blender selected bottle bottles number date type filled
-        age yrs guaranteed genuine quality finest premium smooth rich unique character
-        appointment majesty queen sons inc www com government warning drink responsibly
-        sour mash ultimate perfected exclusively carefully traditional notes nose palate taste
-        january february march april may june july august september october november december
+        usa america united states kingdom glasgow edinburgh london elgin banffshire argyll frankfort
+        bardstown louisville lynchburg county est estd estb established since founded founder trade
+        mark registered brand proprietors region alcohol volume abv proof ml cl cle mle litre liter
+        contents net imported produced made produit chill filtered filtration chillfiltered
+        unchillfiltered unchill natural naturally colour color coloured colouring added matured
+        maturation mellowed crafted handcrafted hand distiller distillers distillation blender
+        selected bottle bottles number date type filled age yrs guaranteed genuine quality finest
+        premium smooth rich unique character appointment majesty queen sons inc www com government
+        warning drink responsibly awards award winner medal sour mash ultimate perfected exclusively
+        carefully traditional notes nose palate taste prodotto imbottigliato importato distillato
+        scozia licenza gradi idrati outturn january february march april may june july august
+        september october november december
         """
     )
 )
@@ -58,8 +61,45 @@ DESCRIPTIVE_WORDS = frozenset(NUMBER_WORDS) | _split_words(
     """
 )
 
-KNOWN_WORDS = BOILERPLATE_WORDS | DESCRIPTIVE_WORDS | OTHER_DRINK_WORDS
-KNOWN_WORDS |= _split_words("gin vodka liqueur cognac armagnac brandy tequila rum wine beer")
+# A line with one of these describes the cask.
+CASK_TYPE_WORDS = _split_words("butt butts hogshead hogsheads puncheon barrique refill fill")
+
+# A catalog name may carry these although its label does not.
+OPTIONAL_WORDS = _split_words("label edition release collection series finish cask casks selection")
+
+# Recognized as a whole, since OCR often garbles them or drops their spaces.
+STOCK_PHRASES = (
+    "single malt",
+    "single malt scotch whisky",
+    "scotch whisky",
+    "irish whiskey",
+    "japanese whisky",
+    "kentucky straight",
+    "bourbon whiskey",
+    "product of scotland",
+    "product of ireland",
+    "distilled and bottled",
+    "non chill filtered",
+    "natural colour",
+    "years old",
+)
+# A fragment of one of these, such as "NGLE" or "SCO", is the cut-off word and not a name.
+FREQUENT_WORDS = _split_words(
+    """
+    whisky whiskey scotch single malt scotland distillery distilled bottled highland speyside
+    product straight bourbon kentucky established years filtered
+    """
+)
+
+_DRINK_NAMES = _split_words(
+    """
+    gin vodka liqueur cognac armagnac brandy tequila rum wine beer cocktail highball flavored
+    flavoured
+    """
+)
+KNOWN_WORDS = BOILERPLATE_WORDS.union(
+    CASK_TYPE_WORDS, DESCRIPTIVE_WORDS, OPTIONAL_WORDS, OTHER_DRINK_WORDS, _DRINK_NAMES
+)
 
 # The official bottlings of these brands name their owner, which is also an independent bottler.
 BRANDS_BY_OWNER = {

@@ -34,6 +34,8 @@ class CatalogIndex:
     brands: Sequence[BrandEntry]
     bottlers: Sequence[BottlerEntry]
     brand_postings: Postings
+    brand_name_postings: Postings
+    """Like `brand_postings`, without the aliases."""
     bottler_postings: Postings
     bottling_postings: Postings
     """Rows by each word of the expression, aliases, edition and bottler."""
@@ -82,6 +84,7 @@ def build_index(version: int) -> CatalogIndex:
         brands=brands,
         bottlers=bottlers,
         brand_postings=_index_names(brand.spellings for brand in brands),
+        brand_name_postings=_index_names([brand.name] for brand in brands),
         bottler_postings=_index_names(bottler.spellings for bottler in bottlers),
         bottling_postings=Postings(rows_by_word),
         texts=texts,

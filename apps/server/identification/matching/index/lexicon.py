@@ -1,20 +1,27 @@
 """The words that the catalog and whisky labels use, and how much each one identifies."""
 
 import math
+from collections import Counter
 from collections.abc import Iterable, Mapping, Sequence
 
 import numpy as np
 from rapidfuzz import process
 from rapidfuzz.distance import Indel
 
-from identification.matching.vocabulary import BOILERPLATE_WORDS, DESCRIPTIVE_WORDS, KNOWN_WORDS
-from identification.matching.words import is_number
+from identification.matching.vocabulary import (
+    BOILERPLATE_WORDS,
+    DESCRIPTIVE_WORDS,
+    KNOWN_WORDS,
+    OPTIONAL_WORDS,
+    STOCK_PHRASES,
+)
+from identification.matching.words import split_name
 
 BOILERPLATE_WEIGHT = 0.08
-MAX_DESCRIPTIVE_WEIGHT = 0.35
-MIN_WEIGHT = 0.25
-# A word that this many brands use has MIN_WEIGHT.
-COMMON_BRAND_COUNT = 60
+OPTIONAL_WEIGHT = 0.15
+DESCRIPTIVE_WEIGHT = 0.35
+MIN_NAME_WEIGHT = 0.65
+COMMON_BRAND_COUNT = 12
 MIN_FUZZY_LENGTH = 3
 # Bounds the time of a fuzzy lookup in a large catalog. Rarer words still match exactly.
 MAX_FUZZY_WORD_COUNT = 8_000
@@ -28,8 +35,11 @@ class Lexicon:
 
         It lists the words of common bottlings first. `proper_names` are brands and bottlers.
         """
-        self._brand_counts = brand_counts
-        self._words_by_name = {"".join(words): words for words in proper_names if words}
+        names = [*proper_names, *map(split_name, STOCK_PHRASES)]
+        self._words_by_name = {"".join(words): words for words in names if words}
+        name_counts = Counter(word for words in self._words_by_name.values() for word in words)
+        # Aliases repeat a brand's words, so only a word of three or more names counts as shared.
+        self._brand_counts = Counter(brand_counts) | (name_counts - Counter(name_counts.keys()))
         name_words = {word for words in self._words_by_name.values() for word in words}
         self._words = KNOWN_WORDS | name_words | brand_counts.keys() | self._words_by_name.keys()
         common_words = list(brand_counts)[:MAX_FUZZY_WORD_COUNT]
@@ -44,17 +54,21 @@ class Lexicon:
         return word in self._words
 
     def get_weight(self, word: str) -> float:
-        """Return 1 for a word that at most one brand uses, down to near 0 for boilerplate."""
+        """Return 0 to 1: how unlikely a label is to show `word` other than in the whisky's name."""
         if word in BOILERPLATE_WORDS:
             return BOILERPLATE_WEIGHT
-        brand_count = max(self._brand_counts.get(word, 1), 1)
-        weight = 1 - (1 - MIN_WEIGHT) * min(math.log(brand_count, COMMON_BRAND_COUNT), 1)
+        if word in OPTIONAL_WORDS:
+            return OPTIONAL_WEIGHT
         if word in DESCRIPTIVE_WORDS:
-            return min(weight, MAX_DESCRIPTIVE_WEIGHT)
-        if word.isascii() and not is_number(word):
-            # OCR noise produces short words by chance.
-            return weight * min(len(word) / 4, 1)
-        return weight
+            return DESCRIPTIVE_WEIGHT
+        weight = MIN_NAME_WEIGHT + (1 - MIN_NAME_WEIGHT) * self.get_rarity(word)
+        # OCR noise produces short words by chance.
+        return weight * min(len(word) / 4, 1) if word.isascii() else weight
+
+    def get_rarity(self, word: str) -> float:
+        """Return 1 for a word that at most one brand uses, down to 0 for one that many use."""
+        brand_count = COMMON_BRAND_COUNT if word in KNOWN_WORDS else self._brand_counts[word]
+        return 1 - min(math.log(max(brand_count, 1), COMMON_BRAND_COUNT), 1)
 
     def split_compound(self, word: str) -> tuple[str, ...]:
         """Return the words of a proper name that is written without spaces, else `word` alone."""

@@ -3,11 +3,13 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
+from rapidfuzz import fuzz
+
 from catalog.text import clean_text, fold_text
 from identification.matching.index.lexicon import Lexicon
 from identification.matching.label.layout import compute_prominences, is_continued_by
 from identification.matching.label.spelling import Spelling, convert_to_quality, correct_words
-from identification.matching.vocabulary import KNOWN_WORDS
+from identification.matching.vocabulary import BOILERPLATE_WORDS, KNOWN_WORDS, STOCK_PHRASES
 from identification.matching.words import find_words, is_number, split_name
 from identification.text_line import TextLine
 
@@ -17,8 +19,12 @@ MAX_LINE_LENGTH = 100
 MAX_PHRASE_WORD_COUNT = 6
 MIN_PHRASE_SIMILARITY = 0.76
 MIN_FUZZY_PHRASE_LENGTH = 6
+MAX_FUZZY_PHRASE_WORD_COUNT = 4
+MIN_ALIGNED_LENGTH = 8
+MIN_OCCURRENCE_QUALITY = 0.35
 # Applies to a name whose words were read, but not next to each other.
 SCATTERED_NAME_FACTOR = 0.8
+_STOCK_PHRASES = {phrase.replace(" ", "") for phrase in STOCK_PHRASES}
 
 
 @dataclass(frozen=True, slots=True, eq=False)
@@ -68,6 +74,9 @@ class LabelText:
         self.readings: dict[str, list[Evidence]] = {}
         """Every word, and every phrase without its spaces, that the label may show."""
         self._evidence_by_name: dict[str, Evidence] = {}
+        sourced_words = {(word.line, word.start): word for word in self.words}.values()
+        self._word_by_letter = [word for word in sourced_words for _ in word.spelling.source]
+        self._letters = "".join(word.spelling.source for word in sourced_words)
         for word in self.words:
             self._add_word_readings(word)
         self._add_phrase_readings(list(self._find_phrases()))
@@ -80,8 +89,9 @@ class LabelText:
     def find_name(self, name: str) -> Evidence:
         if name not in self._evidence_by_name:
             words = split_name(name)
+            phrase = self.find_reading("".join(words))
             self._evidence_by_name[name] = max(
-                self.find_reading("".join(words)),
+                phrase if phrase.quality else self._find_garbled_name("".join(words)),
                 self._find_scattered_words(words),
                 key=lambda evidence: evidence.strength,
             )
@@ -89,13 +99,30 @@ class LabelText:
 
     def find_occurrences(self, name: str) -> set[Word]:
         """Return every word that `name` accounts for, also where the label repeats it."""
-        words = split_name(name)
+        words, evidence = split_name(name), self.find_name(name)
         return {
             word
             for text in ("".join(words), *words)
             for reading in self.readings.get(text, ())
+            if reading.quality >= MIN_OCCURRENCE_QUALITY
             for word in reading.words
-        }
+        }.union(evidence.words if evidence.is_phrase else ())
+
+    def _find_garbled_name(self, compact_name: str) -> Evidence:
+        """Align the name with the label's letters, whatever words OCR made of them."""
+        if not MIN_ALIGNED_LENGTH <= len(compact_name) <= len(self._letters):
+            return NO_EVIDENCE
+        alignment = fuzz.partial_ratio_alignment(
+            compact_name, self._letters, score_cutoff=100 * MIN_PHRASE_SIMILARITY
+        )
+        if alignment is None:
+            return NO_EVIDENCE
+        words = tuple(
+            dict.fromkeys(self._word_by_letter[alignment.dest_start : alignment.dest_end])
+        )
+        if all(word.quality == 1 or word.text in KNOWN_WORDS for word in words):
+            return NO_EVIDENCE
+        return _create_evidence(_rate_similarity(words, compact_name, alignment.score / 100), words)
 
     def _find_scattered_words(self, words: tuple[str, ...]) -> Evidence:
         readings = [self.find_reading(word) for word in words]
@@ -111,8 +138,8 @@ class LabelText:
         )
 
     def _add_reading(self, text: str, quality: float, words: tuple[Word, ...]) -> None:
-        prominence = sum(word.line.prominence for word in words) / len(words)
-        self.readings.setdefault(text, []).append(Evidence(quality, prominence, words, True))
+        if quality > 0:
+            self.readings.setdefault(text, []).append(_create_evidence(quality, words))
 
     def _add_word_readings(self, word: Word) -> None:
         spelling = word.spelling
@@ -120,6 +147,8 @@ class LabelText:
         factor = word.line.box.confidence ** (2 if len(spelling.source) <= 3 else 0.3)
         for text, quality in spelling.qualities.items():
             self._add_reading(text, factor * quality, (word,))
+        if spelling.source not in spelling.qualities:
+            self._add_reading(spelling.source, factor, (word,))
         if word.text != spelling.text:
             self._add_reading(word.text, factor * word.quality, (word,))
 
@@ -149,16 +178,37 @@ class LabelText:
             else:
                 quality = sum(len(word.text) * word.quality for word in phrase) / len(text)
                 self._add_reading(text, quality, phrase)
-                if source in self.lexicon:
-                    self._add_reading(source, 1, phrase)
-            if 1 < len(spellings) <= 3 and _is_garbled(phrase, source):
+                self._add_reading(source, 1, phrase)
+            if 1 < len(spellings) <= MAX_FUZZY_PHRASE_WORD_COUNT and _is_garbled(phrase, source):
                 garbled_phrases.append((phrase, source))
 
         sources = [source for _, source in garbled_phrases]
         similar_names = self.lexicon.find_similar_names(sources, MIN_PHRASE_SIMILARITY)
-        for (phrase, _), similarities in zip(garbled_phrases, similar_names, strict=True):
-            for name, similarity in similarities.items():
-                self._add_reading(name, convert_to_quality(similarity), phrase)
+        fuzzy_readings = [
+            (name, _rate_similarity(phrase, name, similarity), phrase)
+            for (phrase, _), similarities in zip(garbled_phrases, similar_names, strict=True)
+            for name, similarity in similarities.items()
+        ]
+        for name, quality, phrase in sorted(fuzzy_readings, key=lambda reading: -reading[1]):
+            # A name plus a neighboring word still resembles the name, but is no reading of it.
+            if not any(
+                other.quality >= quality and not set(other.words).isdisjoint(phrase)
+                for other in self.readings.get(name, ())
+            ):
+                self._add_reading(name, quality, phrase)
+
+
+def _create_evidence(quality: float, words: tuple[Word, ...]) -> Evidence:
+    prominence = sum(word.line.prominence for word in words) / len(words)
+    return Evidence(quality, prominence, words, is_phrase=True)
+
+
+def _rate_similarity(words: tuple[Word, ...], name: str, similarity: float) -> float:
+    """Return the quality of a fuzzy match, giving no credit for words that any label has."""
+    common_length = sum(len(word.text) for word in words if word.text in BOILERPLATE_WORDS)
+    if name not in _STOCK_PHRASES:
+        similarity = 1 - (1 - similarity) * len(name) / max(len(name) - common_length, 1)
+    return max(convert_to_quality(similarity), 0)
 
 
 def _join_sources(phrase: tuple[Word, ...]) -> str:
@@ -190,7 +240,8 @@ def _create_lines(text_lines: Sequence[TextLine], lexicon: Lexicon) -> list[Line
             spellings = spellings_by_source[source]
             for spelling in spellings:
                 end = token_end if spelling is spellings[-1] else start + len(spelling.source)
-                for text in lexicon.split_compound(spelling.text):
-                    line.words.append(Word(text, spelling, line, start, end))
+                chosen = spelling.limit_correction(line.box.confidence)
+                for text in lexicon.split_compound(chosen.text):
+                    line.words.append(Word(text, chosen, line, start, end))
                 start = end
     return [line for line in lines if line.words]

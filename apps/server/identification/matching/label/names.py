@@ -1,21 +1,26 @@
 """Finds the catalog's brands and the independent bottlers in a label's text."""
 
-from dataclasses import dataclass
+import re
+from dataclasses import dataclass, replace
 
 from catalog.attributes.smws_code import SMWS_BOTTLER, get_smws_brand_name
 from identification.matching.index.catalog_index import CatalogIndex
 from identification.matching.index.entry import BrandEntry
 from identification.matching.index.postings import Postings
 from identification.matching.label.facts import LabelFacts
-from identification.matching.label.label_text import Evidence, LabelText
-from identification.matching.vocabulary import BOILERPLATE_WORDS
+from identification.matching.label.label_text import Evidence, LabelText, Word
+from identification.matching.vocabulary import BOILERPLATE_WORDS, KNOWN_WORDS
 from identification.matching.words import split_name
 
 MAX_BRAND_COUNT = 5
 MIN_BRAND_QUALITY = 0.25
+MIN_PARTIAL_DISTINCTIVENESS = 0.45
 MIN_BOTTLER_QUALITY = 0.6
 # Names with fewer distinctive letters also occur in prose and OCR noise.
 DISTINCTIVE_LETTER_COUNT = 7
+CUSTOMER_PATTERN = re.compile(
+    r"(?:(?:selected|imported|distributed) by|for|importato da)(?: the)?$"
+)
 
 
 @dataclass(frozen=True, slots=True)
@@ -34,6 +39,7 @@ class BrandReading:
 class BottlerReading:
     name: str
     series: str
+    spellings: tuple[str, ...]
     evidence: Evidence
     strength: float
 
@@ -53,25 +59,65 @@ def read_brands(text: LabelText, facts: LabelFacts, index: CatalogIndex) -> list
             for name in brand.spellings
             if (evidence := text.find_name(name)).quality >= MIN_BRAND_QUALITY
         ]
-        if spelling_readings:
-            readings.append(max(spelling_readings, key=lambda reading: reading.strength))
+        best = max(spelling_readings, key=lambda reading: reading.strength, default=None)
+        if best and (
+            best.evidence.is_phrase or best.distinctiveness >= MIN_PARTIAL_DISTINCTIVENESS
+        ):
+            readings.append(best)
     return sorted(readings, key=lambda reading: -reading.strength)[:MAX_BRAND_COUNT]
 
 
 def read_bottler(text: LabelText, facts: LabelFacts, index: CatalogIndex) -> BottlerReading | None:
     if facts.attributes.smws_code:
-        return BottlerReading(SMWS_BOTTLER, "", text.find_name(SMWS_BOTTLER), 1)
+        return BottlerReading(SMWS_BOTTLER, "", (SMWS_BOTTLER,), text.find_name(SMWS_BOTTLER), 1)
     readings = []
     for bottler_index in _find_entry_indexes(text, index.bottler_postings):
         bottler = index.bottlers[bottler_index]
         for name in bottler.spellings:
             evidence = text.find_name(name)
-            if evidence.is_phrase and evidence.quality >= MIN_BOTTLER_QUALITY:
+            if _is_bottler_evidence(evidence):
                 distinctiveness = _rate_distinctiveness(text, name, evidence)
                 strength = evidence.quality * max(distinctiveness, evidence.prominence)
-                series = name if name in bottler.series else ""
-                readings.append(BottlerReading(bottler.name, series, evidence, strength))
-    return max(readings, key=lambda reading: reading.strength, default=None)
+                series_name = name if name in bottler.series else ""
+                readings.append(
+                    BottlerReading(
+                        bottler.name,
+                        series_name,
+                        (name, bottler.name, *bottler.aliases),
+                        evidence,
+                        strength,
+                    )
+                )
+    if not readings:
+        return None
+    readings.sort(key=lambda reading: -reading.strength)
+    series = next((reading for reading in readings if reading.series), None)
+    if series is None:
+        return readings[0]
+    # Series change hands, so a company's own name outranks the series' present owner.
+    company = next((reading for reading in readings if not reading.series), series)
+    return replace(
+        readings[0],
+        name=company.name,
+        series=series.series,
+        spellings=series.spellings + company.spellings,
+    )
+
+
+def _is_bottler_evidence(evidence: Evidence) -> bool:
+    """A bottler withholds the official bottling's price, so a doubtful reading does not count."""
+    if not evidence.is_phrase or evidence.quality < MIN_BOTTLER_QUALITY:
+        return False
+    if _follows_customer_phrase(evidence.words[0]):
+        return False
+    is_ordinary_text = all(word.text in KNOWN_WORDS for word in evidence.words)
+    return not is_ordinary_text or (len(evidence.words) > 1 and evidence.quality > 0.8)
+
+
+def _follows_customer_phrase(word: Word) -> bool:
+    """An importer or a shop that chose a cask did not bottle it."""
+    previous_words = word.line.words[: word.line.words.index(word)]
+    return bool(CUSTOMER_PATTERN.search(" ".join(other.text for other in previous_words)))
 
 
 def _find_entry_indexes(text: LabelText, postings: Postings) -> list[int]:
@@ -92,7 +138,9 @@ def _rate_distinctiveness(text: LabelText, name: str, evidence: Evidence) -> flo
     if evidence.is_phrase:
         weights = [max(text.lexicon.get_weight(word), 0.5 * (len(words) > 1)) for word in words]
     else:
-        weights = [text.lexicon.get_weight(word) * (word in text.readings) for word in words]
+        weights = [
+            text.lexicon.get_rarity(word) * text.find_reading(word).quality for word in words
+        ]
     # A CJK character carries about as much as three Latin letters.
     letter_counts = [len(word) if word.isascii() else 3 * len(word) for word in words]
     count = sum(weight * length for weight, length in zip(weights, letter_counts, strict=True))

@@ -1,18 +1,25 @@
 """Corrects OCR words against the lexicon: misread letters, cut-off ends and missing spaces."""
 
 from collections.abc import Iterable
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
+from itertools import pairwise
 
 from identification.matching.index.lexicon import Lexicon
-from identification.matching.vocabulary import KNOWN_WORDS
+from identification.matching.vocabulary import FREQUENT_WORDS, KNOWN_WORDS
 from identification.matching.words import is_number
+
+Span = tuple[int, int]
 
 MIN_SIMILARITY = 0.66
 # Quality runs from 0 at this similarity to 1 for an exact reading.
 ZERO_QUALITY_SIMILARITY = 0.55
-MIN_CORRECTION_QUALITY = 0.4
+MIN_CORRECTION_QUALITY = 0.5
+CLOSE_QUALITY = 0.65
+SURE_CONFIDENCE = 0.98
 ALTERNATIVE_MARGIN = 0.25
 MIN_CORRECTED_LENGTH = 4
+MIN_FRAGMENT_LENGTH = 3
+FRAGMENT_QUALITY = 0.5
 MIN_PIECE_LENGTH = 4
 MAX_PIECE_LENGTH = 24
 # Each piece of a split costs this many letters, so that few long pieces win.
@@ -28,6 +35,17 @@ class Spelling:
     """The best correction, or `source` if none is likely."""
     qualities: dict[str, float] = field(default_factory=dict)
     """0 to 1 for each possible word. Empty for a stretch that resembles no known word."""
+
+    def limit_correction(self, confidence: float) -> "Spelling":
+        """Keep a word that OCR was sure of, such as "night", rather than make it "eight"."""
+        is_doubtful = (
+            self.qualities.get(self.text, 0) < CLOSE_QUALITY and self.source not in self.text
+        )
+        return (
+            replace(self, text=self.source)
+            if is_doubtful and confidence >= SURE_CONFIDENCE
+            else self
+        )
 
 
 def convert_to_quality(similarity: float) -> float:
@@ -56,10 +74,15 @@ def _spell_text(text: str, similarities: dict[str, float], lexicon: Lexicon) -> 
     if text in lexicon or is_number(text):
         return Spelling(text, text, {text: 1})
     qualities = {word: _rate_correction(text, word, value) for word, value in similarities.items()}
+    for word in FREQUENT_WORDS if len(text) >= MIN_FRAGMENT_LENGTH else ():
+        if text in word:
+            qualities[word] = max(qualities.get(word, 0), FRAGMENT_QUALITY)
     if not qualities:
         return Spelling(text, text)
     # A frequent label word is the likelier source of a misreading than a rare name.
-    best_word = max(qualities, key=lambda word: qualities[word] + 0.1 * (word in KNOWN_WORDS))
+    best_word = max(
+        qualities, key=lambda word: (qualities[word] + 0.1 * (word in KNOWN_WORDS), word)
+    )
     best_quality = qualities[best_word]
     alternative_factor = 0.4 if best_word in KNOWN_WORDS else 0.8
     likely_qualities = {
@@ -73,7 +96,7 @@ def _spell_text(text: str, similarities: dict[str, float], lexicon: Lexicon) -> 
 
 def _rate_correction(text: str, word: str, similarity: float) -> float:
     quality = convert_to_quality(similarity)
-    if len(text) > MIN_CORRECTED_LENGTH and (word.startswith(text) or word.endswith(text)):
+    if len(text) > MIN_CORRECTED_LENGTH and text in word:
         # The bottle's edge cuts off the end of a word without garbling the rest.
         return (1 + 2 * quality) / 3
     return quality
@@ -84,7 +107,7 @@ def _split_word(word: str, lexicon: Lexicon) -> list[str]:
     if word in lexicon or is_number(word):
         return [word]
     # best[end] is the score and the known spans of the best split of word[:end].
-    best: list[tuple[float, tuple[tuple[int, int], ...]]] = [(0, ())]
+    best: list[tuple[float, tuple[Span, ...]]] = [(0, ())]
     for end in range(1, len(word) + 1):
         best.append(best[-1])
         for start in range(max(end - MAX_PIECE_LENGTH, 0), end):
@@ -93,8 +116,26 @@ def _split_word(word: str, lexicon: Lexicon) -> list[str]:
                 score = best[start][0] + len(piece) - PIECE_COST * piece.isascii()
                 if score > best[end][0]:
                     best[end] = (score, (*best[start][1], (start, end)))
-    boundaries = sorted({0, len(word)}.union(*best[-1][1]))
-    return [word[start:end] for start, end in zip(boundaries, boundaries[1:], strict=False)]
+    spans = best[-1][1]
+    edges = {0, len(word)}.union(*spans)
+    firm_spans = [span for span in spans if not word.isascii() or _is_firm(span, spans, edges)]
+    boundaries = sorted({0, len(word)}.union(*firm_spans))
+    return [word[start:end] for start, end in pairwise(boundaries)]
+
+
+def _is_firm(span: Span, spans: tuple[Span, ...], edges: set[int]) -> bool:
+    """Return whether a known piece is a word, not a chance part of the unknown text beside it."""
+    start, end = span
+    gap_lengths = [
+        gap_end - gap_start
+        for gap_start, gap_end in pairwise(sorted(edges))
+        if (gap_start, gap_end) not in spans and (gap_end == start or gap_start == end)
+    ]
+    return (
+        not gap_lengths
+        or (end - start > MIN_PIECE_LENGTH and min(gap_lengths) > 2)
+        or end - start > 6
+    )
 
 
 def _is_valid_piece(piece: str) -> bool:

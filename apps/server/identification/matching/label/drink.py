@@ -1,0 +1,71 @@
+"""What kind of drink a label says it holds."""
+
+from enum import Enum, auto
+
+from catalog.drink_type import find_other_drink
+from identification.matching.label.label_text import LabelText, Word
+from identification.matching.vocabulary import OTHER_DRINK_WORDS, WHISKY_PHRASES, WHISKY_WORDS
+
+# These reject a label that also says whisky, as a barrel-aged gin or a whisky liqueur does.
+NEVER_WHISKY_DRINKS = {"gin", "vodka", "liqueur", "cocktail", "highball"}
+MIN_WHISKY_STRENGTH = 0.5
+MIN_BRAND_STRENGTH = 0.6
+MIN_DRINK_WORD_QUALITY = 0.7
+MIN_DRINK_LINE_CONFIDENCE = 0.8
+_CASK_WORD_STEMS = ("barrel", "cask", "oak", "hogshead")
+
+
+class Drink(Enum):
+    WHISKY = auto()
+    OTHER = auto()
+    PERHAPS_OTHER = auto()
+    """A whisky brand beside another drink's name, which may be the type of its cask."""
+    UNSTATED = auto()
+
+
+def classify_drink(text: LabelText, whisky_strength: float, brand_strength: float) -> Drink:
+    drinks = _find_other_drinks(text)
+    if drinks & NEVER_WHISKY_DRINKS:
+        return Drink.OTHER
+    if whisky_strength >= MIN_WHISKY_STRENGTH:
+        return Drink.WHISKY
+    if brand_strength >= MIN_BRAND_STRENGTH:
+        return Drink.PERHAPS_OTHER if drinks else Drink.UNSTATED
+    if drinks or any(_spell_word(word) in OTHER_DRINK_WORDS for word in text.words):
+        return Drink.OTHER
+    return Drink.UNSTATED
+
+
+def rate_whisky(text: LabelText) -> float:
+    """Return 0 to 1: how clearly the label says whisky. A "bourbon barrel" is only a cask."""
+    return max(
+        (
+            reading.quality
+            for word in WHISKY_WORDS | WHISKY_PHRASES
+            for reading in text.readings.get(word, ())
+            if not _precedes_cask_word(reading.words[-1])
+        ),
+        default=0,
+    )
+
+
+def _find_other_drinks(text: LabelText) -> set[str]:
+    """Return the drinks other than whisky that the label names."""
+    lines = [line for line in text.lines if line.box.confidence >= MIN_DRINK_LINE_CONFIDENCE]
+    texts = [" ".join(map(_spell_word, line.words)) for line in lines]
+    drinks = set()
+    for index, line_text in enumerate(texts):
+        # The words that make a drink a cask type may stand on the previous or the next line.
+        context = " ".join(texts[max(index - 1, 0) : index + 2])
+        if (drink := find_other_drink(line_text)) and find_other_drink(context):
+            drinks.add(drink)
+    return drinks
+
+
+def _spell_word(word: Word) -> str:
+    return word.text if word.quality >= MIN_DRINK_WORD_QUALITY else word.spelling.source
+
+
+def _precedes_cask_word(word: Word) -> bool:
+    next_words = word.line.words[word.line.words.index(word) + 1 :]
+    return bool(next_words) and next_words[0].text.startswith(_CASK_WORD_STEMS)

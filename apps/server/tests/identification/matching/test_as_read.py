@@ -1,0 +1,59 @@
+import pytest
+
+
+@pytest.mark.parametrize(
+    "lines",
+    [
+        pytest.param(["SPRINGBANK", "AGED 21 YEARS"], id="another age"),
+        pytest.param(["GLENFARCLAS", "105", "AGED 20 YEARS"], id="an age where none is listed"),
+        pytest.param(["BALBLAIR", "DISTILLED 1983"], id="another vintage"),
+        pytest.param(["BOWMORE", "AGED 12 YEARS", "DISTILLED 1983"], id="an unlisted vintage"),
+        pytest.param(["BOWMORE", "AGED 12 YEARS", "BOTTLED BY CADENHEAD"], id="a bottler"),
+        pytest.param(["BOWMORE", "OLD MALT CASK", "AGED 12 YEARS"], id="a bottler's series"),
+        pytest.param(["BOWMORE", "AGED 12 YEARS", "5cl"], id="a miniature"),
+        pytest.param(["BOWMORE", "AGED 12 YEARS", "70° PROOF"], id="an unlisted era"),
+        pytest.param(["BOWMORE", "AGED 12 YEARS", "SINGLE CASK NO. 4512"], id="a single cask"),
+        pytest.param(["ARDBEG", "THUNDERCLAP", "SCOTCH WHISKY"], id="another expression"),
+    ],
+)
+def test_label_that_contradicts_the_catalog_gets_no_id(find_best_match, lines):
+    match = find_best_match(*lines)
+    assert (match.distillery.upper(), match.catalog_id) == (lines[0], None)
+
+
+def test_catalog_siblings_follow_the_reading(scan_label):
+    matches = scan_label("SPRINGBANK", "AGED 21 YEARS").matches
+    assert "springbank-10-year-old" in [match.catalog_id for match in matches[1:]]
+
+
+def test_reading_states_the_attributes_of_the_label(find_best_match):
+    match = find_best_match(
+        "SPRINGBANK", "DISTILLED", "1993", "AGED 26 YEARS", "CASK NO. 312", "51.2% vol", "CADENHEAD"
+    )
+    assert (match.expression, match.bottling, match.bottler, match.abv, match.region) == (
+        "1993 26 Year Old",
+        "Cask 312",
+        "Cadenhead's",
+        51.2,
+        "Campbeltown",
+    )
+
+
+def test_expression_is_title_cased_without_boilerplate(find_best_match):
+    match = find_best_match("ARDBEG", "NIGHT OF THUNDER", "INGLE MALT SCOTCH WHIS", "70cl")
+    assert match.expression == "Night of Thunder"
+
+
+def test_society_code_names_the_distillery(find_best_match):
+    match = find_best_match("THE SCOTCH MALT WHISKY SOCIETY", "SOCIETY CASK NO. 33.66")
+    assert (match.distillery, match.bottler) == ("Ardbeg", "Scotch Malt Whisky Society")
+
+
+def test_brand_that_the_catalog_lacks_is_read(find_best_match):
+    match = find_best_match("QUIXWOOD", "BLENDED SCOTCH WHISKY", "AGED 12 YEARS")
+    assert (match.distillery, match.age_years, match.catalog_id) == ("Quixwood", 12, None)
+
+
+def test_reading_that_equals_a_catalog_bottling_is_not_repeated(scan_label):
+    matches = scan_label("SPRINGBANK", "AGED 15 YEARS", "SCOTCH WHISKY").matches
+    assert all(match.catalog_id for match in matches)

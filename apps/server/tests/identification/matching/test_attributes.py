@@ -1,0 +1,97 @@
+import pytest
+
+
+@pytest.mark.parametrize(
+    "age_lines",
+    [
+        pytest.param(["AGED 15 YEARS"], id="one line"),
+        pytest.param(["AGED", "15", "YEARS"], id="stacked"),
+        pytest.param(["15 VEARS OLO"], id="misread keyword"),
+        pytest.param(["FIFTEEN"], id="in words"),
+        pytest.param(["15"], id="lone numeral"),
+    ],
+)
+def test_age_selects_the_bottling(find_best_match, age_lines):
+    assert find_best_match("SPRINGBANK", *age_lines).catalog_id == "springbank-15-year-old"
+
+
+def test_lost_digit_does_not_contradict_the_age(find_best_match):
+    match = find_best_match("SPRINGBANK", "AGED", "5", "YEARS")
+    assert match.catalog_id == "springbank-15-year-old"
+
+
+def test_number_in_the_expression_is_not_an_age(find_best_match):
+    assert find_best_match("JACK DANIEL'S", "Old", "7", "WHISKEY").age_years is None
+
+
+def test_finishing_period_is_not_an_age(find_best_match):
+    match = find_best_match("ARDBEG", "CORRYVRECKAN", "FINISHED FOR 3 YEARS")
+    assert match.catalog_id == "ardbeg-corryvreckan"
+
+
+def test_anniversary_is_not_an_age(find_best_match):
+    assert find_best_match("SPRINGBANK", "18th", "ANNIVERSARY").age_years != 18
+
+
+def test_vintage_selects_the_bottling(find_best_match):
+    assert find_best_match("BALBLAIR", "2005").catalog_id == "balblair-2005"
+
+
+def test_founding_year_is_not_a_vintage(find_best_match):
+    match = find_best_match("BENROMACH", "EST.", "1995", "10 YEARS OLD")
+    assert match.catalog_id == "benromach-10-year-old"
+
+
+def test_founding_year_does_not_match_an_expression(find_best_match):
+    assert find_best_match("ARDBEG", "EST. 1815").catalog_id == "ardbeg-10-year-old"
+
+
+def test_abv_selects_among_bottlings_without_a_legible_name(find_best_match):
+    assert find_best_match("ARDBEG", "57.1% vol").catalog_id == "ardbeg-corryvreckan"
+
+
+def test_batch_outranks_the_standard_release_on_evidence(find_best_match):
+    assert find_best_match("STAGG", "BOURBON", "BATCH #18").catalog_id == "stagg-batch-18"
+
+
+def test_proof_selects_the_batch(find_best_match):
+    assert find_best_match("STAGG", "BOURBON", "131 PROOF").catalog_id == "stagg-batch-18"
+
+
+def test_era_variant_is_only_an_alternative_without_evidence(scan_label):
+    matches = scan_label("LAPHROAIG", "10 YEARS OLD").matches
+    assert matches[0].catalog_id == "laphroaig-10-year-old"
+    assert "1970s" in [match.bottling for match in matches]
+
+
+@pytest.mark.parametrize("measure", ["75° PROOF", "26 2/3 FL. OZS."])
+def test_old_measure_selects_the_era(find_best_match, measure):
+    match = find_best_match("LAPHROAIG", "SCOTCH WHISKY", "10 YEARS OLD", measure)
+    assert match.bottling == "1970s"
+
+
+def test_size_selects_the_bottling(find_best_match):
+    match = find_best_match("LAPHROAIG", "10 YEARS OLD", "1 LITRE")
+    assert match.catalog_id == "laphroaig-10-year-old-1-litre"
+
+
+def test_misread_size_is_ignored(find_best_match):
+    assert find_best_match("BOWMORE", "12 YEARS OLD", "7cl").catalog_id == "bowmore-12-year-old"
+
+
+def test_listed_independent_bottling_gets_its_id(find_best_match):
+    match = find_best_match("SIGNATORY VINTAGE", "BOWMORE", "DISTILLED 1996", "AGED 21 YEARS")
+    assert match.catalog_id == "bowmore-1996-21-year-old-signatory"
+
+
+def test_owner_on_an_official_label_is_not_a_bottler(find_best_match):
+    match = find_best_match("BENROMACH", "10 YEARS OLD", "GORDON & MACPHAIL")
+    assert match.catalog_id == "benromach-10-year-old"
+
+
+def test_official_expression_is_not_a_bottler_series(find_best_match):
+    assert find_best_match("ARDBEG", "PROVENANCE").catalog_id == "ardbeg-provenance"
+
+
+def test_label_supplies_the_batch_that_the_catalog_leaves_open(find_best_match):
+    assert find_best_match("ARDBEG", "CORRYVRECKAN", "BATCH 3").bottling == "Batch 3"

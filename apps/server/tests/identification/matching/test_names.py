@@ -1,0 +1,65 @@
+import pytest
+
+from identification.text_line import TextLine
+
+
+@pytest.mark.parametrize(
+    "brand_lines",
+    [
+        pytest.param(["GLENM0RANCIE"], id="misread letters"),
+        pytest.param(["LENMORANG"], id="cut off by the edge"),
+        pytest.param(["GLEN", "MORANGIE"], id="split across lines"),
+        pytest.param(["G L E N MORANGIE"], id="letter-spaced"),
+        pytest.param(["GLENMORANGIEDISTILLERY"], id="run together"),
+    ],
+)
+def test_brand_is_found_despite_ocr_errors(find_best_match, brand_lines):
+    match = find_best_match(*brand_lines, "SCOTCH WHISKY", "10 YEARS OLD")
+    assert match.catalog_id == "glenmorangie-10-year-old-the-original"
+
+
+def test_japanese_name_selects_the_brand(find_best_match):
+    assert find_best_match("山崎12年", "ウイスキー").catalog_id == "yamazaki-12-year-old"
+
+
+def test_region_is_not_read_as_a_brand(scan_label):
+    matches = scan_label("HIGHLAND", "SINGLE MALT SCOTCH WHISKY", "AGED 12 YEARS").matches
+    assert all(match.confidence < 0.3 for match in matches)
+
+
+def test_brand_outranks_the_parent_that_its_label_names(find_best_match):
+    match = find_best_match("LONGROW", "AGED 18 YEARS", "SPRINGBANK DISTILLERY")
+    assert match.catalog_id == "longrow-18-year-old"
+
+
+def test_glenlivet_suffix_is_not_the_brand(find_best_match):
+    assert find_best_match("ABERLOUR-GLENLIVET", "12 YEARS OLD").distillery == "Aberlour"
+
+
+def test_central_bottle_outranks_its_neighbor_on_the_shelf(find_best_match):
+    neighbor = TextLine("BOWMORE", 0.99, 0.08, 0.3, 0.15, 0.06)
+    match = find_best_match("GLENLIVET", "12 YEARS OLD", other_lines=[neighbor])
+    assert match.distillery == "Glenlivet"
+
+
+def test_expression_outranks_the_more_common_bottling(find_best_match):
+    assert find_best_match("ARDBEG", "CORRYVRECKAN").catalog_id == "ardbeg-corryvreckan"
+
+
+def test_expression_without_its_space_is_found(find_best_match):
+    assert find_best_match("ARDBEG", "ANOA").catalog_id == "ardbeg-an-oa"
+
+
+def test_distinctive_expression_implies_its_illegible_brand(find_best_match):
+    match = find_best_match("CORRYVRECKAN", "ISLAY SINGLE MALT SCOTCH WHISKY")
+    assert match.catalog_id == "ardbeg-corryvreckan"
+
+
+def test_rye_outranks_the_bourbon_with_the_same_label(find_best_match):
+    match = find_best_match("WOODFORD RESERVE", "KENTUCKY STRAIGHT RYE WHISKEY")
+    assert match.catalog_id == "woodford-reserve-rye"
+
+
+def test_slogan_does_not_displace_the_catalog_bottling(find_best_match):
+    match = find_best_match("ARDBEG", "The Ultimate", "NON CHILL-FILTERED", "TEN YEARS OLD")
+    assert match.catalog_id == "ardbeg-10-year-old"
