@@ -92,3 +92,17 @@ for (const language of ["en", "ar"]) {
     expect(lineEnd.y).toBeCloseTo(dot.y + dot.height / 2, 0);
   });
 }
+
+test("the PDF's document shows the saved photos as thumbnails", async ({ app, page }) => {
+  await app.open("/collection", { storage: createProStorage([]) });
+  await Promise.all([page.waitForEvent("load"), app.runDevAction("Add sample bottles")]);
+  await page.getByRole("button", { name: "Export collection" }).click();
+  await page.getByRole("radio", { name: "PDF" }).click();
+
+  await page.setContent(await downloadExport(page));
+
+  const widths = await page
+    .locator("img")
+    .evaluateAll((images) => images.map((image) => image.naturalWidth));
+  expect(widths).toEqual([96, 96, 96, 96]);
+});

@@ -11,7 +11,7 @@ import { useCollectionTotal } from "@/hooks/use-collection";
 import { useIsPro } from "@/hooks/use-is-pro";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useOpenPaywall } from "@/hooks/use-open-paywall";
-import { joinFacts } from "@/lib/collection/bottle-name";
+import { describeCounts } from "@/lib/collection/describe-counts";
 
 export default function CollectionValueScreen() {
   const { t } = useLocalizer();
@@ -25,7 +25,7 @@ export default function CollectionValueScreen() {
 
 function CollectionValue() {
   const { t, formatMoney } = useLocalizer();
-  const { total, bottleCount, unpricedCount, lines } = useCollectionTotal();
+  const { total, lines, ...counts } = useCollectionTotal();
   return (
     <>
       <View>
@@ -33,12 +33,7 @@ function CollectionValue() {
         <Text variant="price" numberOfLines={1} adjustsFontSizeToFit>
           {formatMoney(total, "always")}
         </Text>
-        <Text variant="secondary">
-          {joinFacts([
-            t("collection.bottleCount", { count: bottleCount }),
-            unpricedCount > 0 && t("collection.unpricedCount", { count: unpricedCount }),
-          ])}
-        </Text>
+        <Text variant="secondary">{describeCounts(counts, t)}</Text>
       </View>
       <CollectionValueCard />
       <MostValuableSection lines={lines} />

@@ -44,6 +44,15 @@ function Handle() {
   );
 }
 
+/** Keeps VoiceOver inside the sheet; `aria-modal` hides only the siblings of its view. */
+function ModalContainer({ children }: PropsWithChildren) {
+  return (
+    <View aria-modal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
 type SheetProps = PropsWithChildren<{ title: string; subtitle: string; onClose: () => void }>;
 
 /**
@@ -75,13 +84,13 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
       topInset={insets.top}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
+      containerComponent={ModalContainer}
       handleComponent={Handle}
       onDismiss={onClose}
     >
       <BottomSheetScrollView>
         <View
           role="dialog"
-          aria-modal
           onAccessibilityEscape={dismissSheet}
           style={[styles.content, { paddingBottom: insets.bottom + 20 }]}
         >
@@ -107,6 +116,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: "box-none" },
   background: { borderTopLeftRadius: 24, borderTopRightRadius: 24 },
   handle: { alignItems: "center", paddingTop: 10, paddingBottom: 6 },
   handleBar: { width: 36, height: 4, borderRadius: 2 },

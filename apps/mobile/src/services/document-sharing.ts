@@ -55,8 +55,8 @@ export const phoneDocumentSharing: DocumentSharing = {
     await openShareSheet(file, type);
   },
   sharePdf: async (fileName, html) => {
-    const file = prepareSharedFile(fileName);
     const { uri } = await printToFileAsync({ html, ...PDF_PAGE });
+    const file = prepareSharedFile(fileName);
     await new File(uri).move(file);
     await openShareSheet(file, PDF_TYPE);
   },

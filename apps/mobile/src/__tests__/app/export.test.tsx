@@ -21,7 +21,8 @@ const RECORDS = [
 ];
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
 }
 
 function queryCreateButton() {

@@ -14,7 +14,8 @@ const PRO_STATUS = "Unlocked for good. Thank you.";
 const REMOVAL_QUESTION = "The store has no record. Remove Pro on this device?";
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }));
+  const button = await screen.findByRole("button", { name });
+  await act(async () => fireEvent.press(button));
 }
 
 async function readEntitlement({ secureStorage }) {

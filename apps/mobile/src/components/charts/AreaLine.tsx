@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { I18nManager, StyleSheet, View } from "react-native";
 import { LineChart } from "react-native-gifted-charts";
 
@@ -15,7 +15,7 @@ const TOP_INSET = 10;
 type AreaLineProps = { points: ChartPoint[]; axis: ValueAxis; width: number; height: number };
 
 /** The only user of gifted-charts. It draws the line and its fill over the parent's whole area. */
-export function AreaLine({ points, axis, width, height }: AreaLineProps) {
+export const AreaLine = memo(function AreaLine({ points, axis, width, height }: AreaLineProps) {
   const color = useAppTheme().colors.chartLine;
 
   // Values are pixel heights and each spacing is the time until the next point, because the
@@ -58,7 +58,7 @@ export function AreaLine({ points, axis, width, height }: AreaLineProps) {
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // The library draws its baseline one point above its nominal height.

@@ -20,10 +20,10 @@ const LEFT_TO_RIGHT = { direction: "ltr" } as const;
 type MoneyChartProps = ChartSeries & { height: number };
 
 /** Money over time. It runs left to right in every language. */
-export function MoneyChart({ height, ...series }: MoneyChartProps) {
+export function MoneyChart({ points, currency, precision, height }: MoneyChartProps) {
   const { colors } = useAppTheme();
   const localizer = useLocalizer();
-  const { points, currency, precision } = series;
+  const series = { points, currency, precision };
   const [width, setWidth] = useState(0);
   const axis = useMemo(
     () => createValueAxis(points, currency, Math.max(2, Math.floor(height / MIN_SECTION_HEIGHT))),

@@ -19,9 +19,12 @@ const STYLESHEET = `
   th, td { padding: 6pt 5pt; text-align: start; vertical-align: top; }
   th { border-bottom: 1pt solid ${colors.primary}; color: ${colors.primary}; font-size: 8pt; vertical-align: bottom; }
   td { border-bottom: 0.5pt solid ${colors.outlineVariant}; }
-  .photo { width: 41pt; padding-inline-start: 0; }
+  th:first-child, td:first-child { padding-inline-start: 0; }
+  th:last-child, td:last-child { padding-inline-end: 0; }
+  .photo { width: 41pt; }
   .photo > * { display: block; width: 36pt; height: 48pt; border-radius: 4pt; background: ${colors.surfaceVariant}; object-fit: cover; }
   .bottle { width: 38%; overflow-wrap: anywhere; }
+  .basis { padding-inline-start: 12pt; overflow-wrap: break-word; }
   .number { text-align: end; }
   td.number { white-space: nowrap; }
   .sum td { border-top: 1pt solid ${colors.primary}; border-bottom: 0; font-size: 11pt; font-weight: 700; }
@@ -53,7 +56,7 @@ export const REPORT_TEMPLATE = `<!DOCTYPE html>
 <thead><tr>
   <th colspan="2">{{headings.bottle}}</th>
   <th class="number">{{headings.age}}</th>
-  <th>{{headings.basis}}</th>
+  <th class="basis">{{headings.basis}}</th>
   <th class="number">{{headings.typical}}</th>
   <th class="number">{{headings.quantity}}</th>
   <th class="number">{{headings.lineTotal}}</th>
@@ -64,7 +67,7 @@ export const REPORT_TEMPLATE = `<!DOCTYPE html>
   <td class="photo">{{#thumbnail}}<img alt="" src="{{{thumbnail}}}">{{/thumbnail}}{{^thumbnail}}<div></div>{{/thumbnail}}</td>
   <td class="bottle"><b><bdi>{{name}}</bdi></b><p class="muted"><bdi>{{bottling}}</bdi></p><p class="notes"><bdi>{{notes}}</bdi></p></td>
   <td class="number">{{age}}</td>
-  <td>{{basis}}<p class="muted"><bdi>{{sources}}</bdi></p><p class="muted">{{valued}}</p></td>
+  <td class="basis">{{basis}}<p class="muted"><bdi>{{sources}}</bdi></p><p class="muted">{{valued}}</p></td>
   <td class="number">{{typical}}<p class="muted">{{low}}</p><p class="muted">{{high}}</p></td>
   <td class="number">{{quantity}}</td>
   <td class="number"><b>{{lineTotal}}</b></td>

@@ -2,6 +2,7 @@ import Mustache from "mustache";
 
 import { joinFacts } from "@/lib/collection/bottle-name";
 import type { CollectionTotal } from "@/lib/collection/collection-total";
+import { describeCounts } from "@/lib/collection/describe-counts";
 import type { Localizer } from "@/lib/i18n/localizer";
 import { WINDOW_MONTHS } from "@/lib/valuation/value-estimate";
 
@@ -50,7 +51,7 @@ function createRowView(row: ExportRow, thumbnail: string | undefined, localizer:
 /** Returns the self-contained HTML document that is printed to PDF. */
 export function createReportHtml(report: Report, localizer: Localizer): string {
   const { t, formatDate, formatMoney } = localizer;
-  const { total, bottleCount, unpricedCount } = report.summary;
+  const { total } = report.summary;
   return Mustache.render(REPORT_TEMPLATE, {
     language: localizer.language,
     direction: localizer.isRtl ? "rtl" : "ltr",
@@ -58,10 +59,7 @@ export function createReportHtml(report: Report, localizer: Localizer): string {
     created: t("report.created", { date: formatDate(report.createdAt) }),
     currency: t("report.currency", { currency: total.currency }),
     total: formatMoney(total, "always"),
-    counts: joinFacts([
-      t("collection.bottleCount", { count: bottleCount }),
-      unpricedCount > 0 && t("collection.unpricedCount", { count: unpricedCount }),
-    ]),
+    counts: describeCounts(report.summary, t),
     headings: {
       total: t("collection.totalWorth"),
       bottle: t("report.bottle"),

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { findExtremes, toChartPoints } from "@/lib/charts/chart-point";
 import { downsamplePoints, MAX_DRAWN_POINT_COUNT } from "@/lib/charts/downsample";
