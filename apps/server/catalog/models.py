@@ -41,9 +41,6 @@ class Bottling(models.Model):
     )
     origin = models.TextField(choices=Origin.choices)
     prior = models.PositiveSmallIntegerField(help_text="1 (very rare) to 5 (ubiquitous).")
-    revision = models.BigIntegerField(
-        default=0, db_index=True, help_text="The catalog version that last wrote this row."
-    )
 
     class Meta:
         constraints = [

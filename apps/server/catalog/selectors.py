@@ -1,4 +1,4 @@
-from django.db.models import Max, QuerySet
+from django.db.models import Max
 
 from catalog.models import Bottling, BottlingAlias, CatalogRevision
 
@@ -14,11 +14,3 @@ def get_catalog_version() -> int:
     """Return a number that increases with every committed write to brands or bottlings."""
     version: int = CatalogRevision.objects.aggregate(version=Max("id", default=0))["version"]
     return version
-
-
-def get_changed_bottlings(since_version: int) -> QuerySet[Bottling]:
-    """Return the bottlings written after `since_version`.
-
-    A merge rewrites its target, whose `merged_ids` name the bottlings that no longer exist.
-    """
-    return Bottling.objects.filter(revision__gt=since_version).select_related("brand")

@@ -18,11 +18,11 @@ def lock_catalog() -> None:
         cursor.execute("SELECT pg_advisory_xact_lock(%s)", [CATALOG_LOCK_KEY])
 
 
-def create_catalog_revision(starter_checksum: str = "") -> int:
-    """Return a new catalog version. Call it inside the transaction that writes the bottlings."""
+def create_catalog_revision(starter_checksum: str = "") -> None:
+    """Increase the catalog version. Call it inside the transaction that writes the bottlings."""
     # The lock makes revisions commit in id order, so a reader never misses a lower one.
     lock_catalog()
-    return CatalogRevision.objects.create(starter_checksum=starter_checksum).pk
+    CatalogRevision.objects.create(starter_checksum=starter_checksum)
 
 
 @transaction.atomic
@@ -31,12 +31,12 @@ def merge_bottlings(source_id: str, target_id: str) -> Bottling:
     lock_catalog()
     source = _get_existing_bottling(source_id)
     target = _get_existing_bottling(target_id)
-    if source == target:
-        if source_id == target_id or source_id == source.id:
-            raise MergeError(f"'{source_id}' and '{target_id}' are the same bottling.")
-        return target
     if source.id != source_id:
+        if source == target:
+            return target
         raise MergeError(f"'{source_id}' is already merged into '{source.id}'.")
+    if source == target:
+        raise MergeError(f"'{source_id}' and '{target_id}' are the same bottling.")
 
     for relation in Bottling._meta.related_objects:
         if isinstance(relation.field, ForeignKey):
@@ -44,8 +44,7 @@ def merge_bottlings(source_id: str, target_id: str) -> Bottling:
     merged_fields = model_to_dict(source, exclude=["brand"]) | {"brand_id": source.brand_id}
     source.delete()
     BottlingAlias.objects.create(id=source_id, bottling=target, merged_fields=merged_fields)
-    target.revision = create_catalog_revision()
-    target.save(update_fields=["revision"])
+    create_catalog_revision()
     return target
 
 

@@ -35,7 +35,8 @@ def load_starter_catalog(directory: Path = DATA_DIRECTORY) -> StarterLoadResult:
     if is_changed:
         data = read_starter_data(directory)
         replacements = read_replacements(directory, data.bottlings)
-        _save_starter_data(data, create_catalog_revision(checksum))
+        create_catalog_revision(checksum)
+        _save_starter_data(data)
         _replace_retired_ids(replacements)
         merged_count = _merge_imported_bottlings()
     bottling_count = Bottling.objects.filter(origin=Bottling.Origin.STARTER).count()
@@ -49,7 +50,7 @@ def _compute_checksum(directory: Path) -> str:
     return digest.hexdigest()
 
 
-def _save_starter_data(data: StarterData, revision: int) -> None:
+def _save_starter_data(data: StarterData) -> None:
     Brand.objects.bulk_create(
         data.brands.values(),
         update_conflicts=True,
@@ -59,8 +60,6 @@ def _save_starter_data(data: StarterData, revision: int) -> None:
     # An operator's merge of two starter bottlings survives the load.
     merged_ids = set(BottlingAlias.objects.values_list("id", flat=True))
     bottlings = [bottling for bottling in data.bottlings.values() if bottling.id not in merged_ids]
-    for bottling in bottlings:
-        bottling.revision = revision
     Bottling.objects.bulk_create(
         bottlings,
         batch_size=1000,

@@ -16,9 +16,9 @@ def create_bottling(brand="Ardbeg", **fields):
     """Create a starter bottling. `brand` is a Brand or its name."""
     bottling = Bottling(
         brand=create_brand(brand) if isinstance(brand, str) else brand,
-        revision=create_catalog_revision(),
         **{"origin": Bottling.Origin.STARTER, "prior": 3, **fields},
     )
     bottling.id = bottling.id or slugify(get_full_name(bottling))
     bottling.save(force_insert=True)
+    create_catalog_revision()
     return bottling

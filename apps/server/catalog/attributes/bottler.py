@@ -7,7 +7,7 @@ from functools import cache
 from catalog.attributes.working_text import WorkingText
 from catalog.data_files import DATA_DIRECTORY, read_data_rows
 from catalog.phrase_index import PhraseIndex
-from catalog.text import find_tokens
+from catalog.text import find_tokens, tokenize_text
 
 BOTTLER_COLUMNS = ("name", "aliases", "series", "is_retailer")
 
@@ -44,6 +44,11 @@ def extract_bottler(text: WorkingText) -> Bottler:
             end = suffix.end()
         text.consume_span(start, end, "series" if match.value.series else "bottler")
     return Bottler(name, series)
+
+
+def is_retailer(bottler_name: str) -> bool:
+    matches = _get_bottler_index().find_phrases(tokenize_text(bottler_name))
+    return any(match.value.is_retailer for match in matches)
 
 
 def _is_customer(folded_text: str, start: int, end: int) -> bool:

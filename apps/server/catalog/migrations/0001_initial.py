@@ -28,7 +28,6 @@ class Migration(migrations.Migration):
                 ('volume_ml', models.PositiveSmallIntegerField(default=700, help_text='700 includes 750 ml.')),
                 ('origin', models.TextField(choices=[('starter', 'Starter'), ('imported', 'Imported')])),
                 ('prior', models.PositiveSmallIntegerField(help_text='1 (very rare) to 5 (ubiquitous).')),
-                ('revision', models.BigIntegerField(db_index=True, default=0, help_text='The catalog version that last wrote this row.')),
             ],
         ),
         migrations.CreateModel(

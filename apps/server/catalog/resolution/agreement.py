@@ -45,9 +45,9 @@ def is_one_off(entry: StarterEntry) -> bool:
 
     A recurring release has a round strength, or none in the catalog because its batches vary.
     """
-    abv = entry.bottling.abv or 0
+    abv = entry.bottling.abv or 0.0
     is_rare = entry.bottling.prior <= MAX_ONE_OFF_PRIOR
-    return is_rare and abv > MIN_ONE_OFF_ABV and not (abv * 2).is_integer()
+    return is_rare and abv > MIN_ONE_OFF_ABV and abv % 0.5 != 0
 
 
 def agrees_in_style(title: Title, entry: StarterEntry) -> bool:
@@ -107,9 +107,7 @@ def agrees_in_years(title: Title, entry: StarterEntry) -> bool:
     if not stated_years:
         return not known_years
     if not known_years:
-        is_named = bool(entry.identity.terms.distinctive)
-        is_only_release = is_one_off(entry) and (is_named or not title.attributes.vintage)
-        return is_only_release or is_bottled_in_era(title, entry)
+        return _has_only_one_date(title, entry) or is_bottled_in_era(title, entry)
     if stated_years.isdisjoint(known_years):
         return False
     if title.get_stated_vintage() == (entry.release_year or 0):
@@ -123,3 +121,20 @@ def agrees_in_years(title: Title, entry: StarterEntry) -> bool:
     # The entry lacks one of the two years, which the age or the name then determines.
     is_determined = entry.identity.age_years or entry.identity.terms.distinctive
     return len(known_years) == 1 and bool(is_determined)
+
+
+def _has_only_one_date(title: Title, entry: StarterEntry) -> bool:
+    """Return whether an entry without years can only be from the year that the title states."""
+    bottling = entry.bottling
+    is_named = bool(entry.identity.terms.distinctive)
+    if is_one_off(entry):
+        return is_named or not title.attributes.vintage
+    # A rare release with its own name, age and strength has one vintage: Timeless 31 is a 1988.
+    return (
+        title.has_leading_year
+        and title.attributes.vintage is not None
+        and is_named
+        and bottling.age_years is not None
+        and bottling.prior <= MAX_ONE_OFF_PRIOR
+        and (bottling.abv or 0) > EXPORT_ABV_RANGE[1]
+    )

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, replace
 
+from catalog.attributes.bottler import is_retailer
 from catalog.identity import Identity, append_abv_to_id, build_catalog_id
 from catalog.models import Bottling
 from catalog.resolution.candidates import Candidate, agrees_apart_from_abv
@@ -90,7 +91,9 @@ def _reduce_identity(title: Title, base: StarterEntry | None) -> Identity:
     if attributes.vintage and (identity.age_years or identity.cask_number):
         identity = replace(identity, years=frozenset([attributes.vintage]))
     if attributes.vintage and identity.cask_number:
-        return replace(identity, terms=Terms(), age_years=None)
+        # Houses differ on whether the shop that bought a cask is its bottler.
+        bottler = None if is_retailer(identity.bottler or "") else identity.bottler
+        return replace(identity, terms=Terms(), age_years=None, bottler=bottler)
 
     terms = (base.identity if base else identity).terms.distinctive - {str(identity.age_years)}
     if identity.cask_number:

@@ -56,16 +56,13 @@ class ImportedIndex:
         if not bottlings and not self._unsaved_abvs:
             return 0
         with transaction.atomic():
-            revision = create_catalog_revision()
-            for bottling in bottlings:
-                bottling.revision = revision
+            create_catalog_revision()
             # A concurrent import may have created the same bottling.
             Bottling.objects.bulk_create(bottlings, batch_size=1000, ignore_conflicts=True)
             updates = [
-                Bottling(id=catalog_id, abv=abv, revision=revision)
-                for catalog_id, abv in self._unsaved_abvs.items()
+                Bottling(id=catalog_id, abv=abv) for catalog_id, abv in self._unsaved_abvs.items()
             ]
-            Bottling.objects.bulk_update(updates, ["abv", "revision"], batch_size=200)
+            Bottling.objects.bulk_update(updates, ["abv"], batch_size=200)
         self._unsaved_bottlings.clear()
         self._unsaved_abvs.clear()
         return len(bottlings)

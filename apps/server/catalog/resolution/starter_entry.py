@@ -1,8 +1,8 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from catalog.identity import Identity, build_name_terms, build_starter_identity, parse_name
 from catalog.models import Bottling
-from catalog.terms import Terms, build_terms
+from catalog.terms import Terms, build_terms, canonicalize_words
 from catalog.text import tokenize_text
 
 
@@ -14,7 +14,7 @@ class StarterEntry:
     identity: Identity
     release_year: int | None
     names: tuple[Terms, ...]
-    """The terms of the expression, then those of each alias."""
+    """The terms of the expression, then those of its other names."""
     allowed_terms: frozenset[str]
     """Every distinctive term that a title for this bottling may contain."""
 
@@ -26,9 +26,18 @@ def build_starter_entry(bottling: Bottling) -> StarterEntry:
         build_name_terms(bottling, parse_name(alias, bottling.edition))
         for alias in bottling.aliases
     ]
-    names = (identity.terms, *alias_names)
+    names = (identity.terms, *alias_names, *_build_name_without_brand(bottling, identity.terms))
     cask_terms = build_terms(tokenize_text(bottling.cask), bottling.brand.country)
     allowed_terms = cask_terms.distinctive.union(
         {str(bottling.age_years)}, *(name.distinctive for name in names)
     )
     return StarterEntry(bottling, identity, attributes.bottling_year, names, allowed_terms)
+
+
+def _build_name_without_brand(bottling: Bottling, name: Terms) -> list[Terms]:
+    """Return "Black" for "Black Bowmore", because a title names the brand only once."""
+    distinctive = name.distinctive.difference(
+        canonicalize_words(tokenize_text(bottling.brand.name))
+    )
+    is_shortened = distinctive and distinctive != name.distinctive
+    return [replace(name, distinctive=distinctive)] if is_shortened else []

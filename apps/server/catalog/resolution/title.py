@@ -104,7 +104,7 @@ def _build_title(
 ) -> Title:
     name, cask = _split_maturation(attributes, brand)
     abv_options = _get_abv_options(attributes, brand, abv)
-    implied_words = tokenize_text(f"{brand.name} {cask} {attributes.series or ''}")
+    implied_words = tokenize_text(f"{cask} {attributes.series or ''}")
     if attributes.proof:
         implied_words.append(f"{attributes.proof:g}")
     elif abv_options and brand.country == AMERICAN_COUNTRY:

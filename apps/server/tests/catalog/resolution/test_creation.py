@@ -69,7 +69,11 @@ def test_age_never_joins_a_regular_release_without_one(resolver):
             "glen-grant-25yo-1964-by-signatory",
         ),
         (
-            ["Ardbeg 1998 Single Bourbon Cask #1275", "Ardbeg 1998, b. 2009 cask no. 01275"],
+            [
+                "Ardbeg 1998 Single Bourbon Cask #1275",
+                "Ardbeg 1998, b. 2009 cask no. 01275",
+                "Ardbeg 1998 LMDW Cask 1275",
+            ],
             "ardbeg-1998-cask-1275",
         ),
         (
