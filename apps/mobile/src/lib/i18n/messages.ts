@@ -1,12 +1,23 @@
+import ar from "./locales/ar.json";
+import de from "./locales/de.json";
 import collection from "./locales/en/collection.json";
 import common from "./locales/en/common.json";
 import pro from "./locales/en/pro.json";
 import scan from "./locales/en/scan.json";
 import settings from "./locales/en/settings.json";
+import es from "./locales/es.json";
+import fr from "./locales/fr.json";
+import he from "./locales/he.json";
+import it from "./locales/it.json";
+import ja from "./locales/ja.json";
+import ko from "./locales/ko.json";
+import nl from "./locales/nl.json";
+import pt from "./locales/pt.json";
+import zhHans from "./locales/zh-Hans.json";
 
 const en = { ...common, ...scan, ...collection, ...pro, ...settings };
 
-export const MESSAGES = { en };
+export const MESSAGES = { en, de, fr, es, it, pt, nl, ja, ko, "zh-Hans": zhHans, ar, he };
 
 type KeyPath<Node> = {
   [Key in keyof Node & string]: Node[Key] extends string | { other: string }
