@@ -46,10 +46,14 @@ function createAppDriver(page, language) {
       await page.getByRole("button", { name: label, exact: true }).click();
     },
 
-    /** Writes screenshots/LANGUAGE/NAME.THEME.WIDTH.png for both themes and viewports. */
-    async captureScreenshots(name) {
+    /**
+     * Writes screenshots/LANGUAGE/NAME.THEME.WIDTH.png for both themes and viewports.
+     * `prepareViewport` runs after each resize, for a state that a resize ends.
+     */
+    async captureScreenshots(name, prepareViewport = async () => {}) {
       for (const viewport of SCREENSHOT_VIEWPORTS) {
         await page.setViewportSize(viewport);
+        await prepareViewport();
         for (const colorScheme of ["dark", "light"]) {
           await page.emulateMedia({ colorScheme });
           await page.waitForTimeout(250);
