@@ -39,3 +39,11 @@ export async function swipeRow(page, row, distance = 170) {
   const endTouch = await dragRow(page, row, distance);
   await endTouch();
 }
+
+/** A viewport change closes an open menu, so this first waits for that. */
+export async function openMenu(page, button) {
+  const firstOption = page.getByRole("radio").first();
+  await firstOption.waitFor({ state: "detached" });
+  await button.click();
+  await firstOption.hover();
+}

@@ -1,7 +1,7 @@
 import { PRO_STORAGE_ENTRIES } from "@dev/fakes/billing";
 
 import { test } from "../helpers/app";
-import { openWithSamples, STORAGE_SCENARIO } from "../helpers/collection";
+import { openMenu, openWithSamples, STORAGE_SCENARIO } from "../helpers/collection";
 
 const AUCTION_BOTTLE = "/bottle/sample-0";
 
@@ -65,9 +65,9 @@ test("failed edit", async ({ app, page }) => {
 test("currency of the price paid", async ({ app, page }) => {
   await openWithSamples(app, page, AUCTION_BOTTLE);
   const name = app.t("bottleDetail.paidCurrency", { currency: "GBP" });
-  await page.getByRole("button", { name }).click();
-  await page.getByRole("radio").first().hover();
-  await app.captureScreenshots("bottle-currency-menu");
+  await app.captureScreenshots("bottle-currency-menu", () =>
+    openMenu(page, page.getByRole("button", { name })),
+  );
 });
 
 test("enlarged photo", async ({ app, page }) => {

@@ -2,6 +2,7 @@ import { test } from "../helpers/app";
 import {
   dragRow,
   getRow,
+  openMenu,
   openWithSamples,
   STORAGE_SCENARIO,
   swipeRow,
@@ -24,9 +25,9 @@ test("list with an unpriced bottle", async ({ app, page }) => {
 
 test("sort menu", async ({ app, page }) => {
   await openWithSamples(app, page);
-  await getSortButton(app, page).click();
-  await page.getByRole("radio").first().hover();
-  await app.captureScreenshots("collection-sort-menu");
+  await app.captureScreenshots("collection-sort-menu", () =>
+    openMenu(page, getSortButton(app, page)),
+  );
 });
 
 test("no search results", async ({ app, page }) => {

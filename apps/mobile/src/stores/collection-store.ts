@@ -102,7 +102,7 @@ export function createCollectionStore(
         try {
           await repository.loadRecords();
         } catch {
-          set({ status: "failed" });
+          if (isLaunch) set({ status: "failed" });
           return;
         }
         if (isLaunch) await repository.deleteOrphanedPhotos().catch(() => {});

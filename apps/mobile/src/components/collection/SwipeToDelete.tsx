@@ -36,8 +36,9 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
       // These props name physical sides in both layout directions.
       renderLeftActions={isRtl ? renderAction : undefined}
       renderRightActions={isRtl ? undefined : renderAction}
-      leftThreshold={DELETE_THRESHOLD}
-      rightThreshold={DELETE_THRESHOLD}
+      // A side without an action can measure a fraction of a point wide, and would then open too.
+      leftThreshold={isRtl ? DELETE_THRESHOLD : Infinity}
+      rightThreshold={isRtl ? Infinity : DELETE_THRESHOLD}
       animationOptions={SPRING_OPTIONS}
       onSwipeableOpen={() => {
         setDeletionCount((count) => count + 1);

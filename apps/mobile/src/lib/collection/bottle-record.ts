@@ -3,7 +3,6 @@ import {
   bottleMatchSchema,
   type BottleRecord,
   MIN_QUANTITY,
-  type SnapshotRow,
   type ValueSnapshot,
 } from "./bottle";
 
@@ -31,10 +30,14 @@ export function createBottleRecord(
   };
 }
 
-function toSnapshotRow(snapshot: ValueSnapshot): SnapshotRow {
-  return [
-    snapshot.id,
+/**
+ * Encodes a superseded snapshot without its field names and links, which are most of its size.
+ * A launch loads the row as one string, and rows sort by time because `takenAt` comes first.
+ */
+function encodeSnapshot(snapshot: ValueSnapshot): string {
+  return JSON.stringify([
     snapshot.takenAt,
+    snapshot.id,
     snapshot.kind,
     snapshot.typical,
     snapshot.low,
@@ -43,15 +46,15 @@ function toSnapshotRow(snapshot: ValueSnapshot): SnapshotRow {
     snapshot.currency,
     snapshot.windowMonths,
     snapshot.sourceNames,
-  ];
+  ]);
 }
 
-function getSnapshotRows({ snapshot, earlierSnapshots }: BottleRecord): SnapshotRow[] {
-  return snapshot ? [...earlierSnapshots, toSnapshotRow(snapshot)] : earlierSnapshots;
+function getSnapshotRows({ snapshot, earlierSnapshots }: BottleRecord): string[] {
+  return snapshot ? [...earlierSnapshots, encodeSnapshot(snapshot)] : earlierSnapshots;
 }
 
 /** Keeps the first row, which is the value at the time of saving, and the most recent ones. */
-function limitSnapshotRows(rows: SnapshotRow[]): SnapshotRow[] {
+function limitSnapshotRows(rows: string[]): string[] {
   const excessCount = rows.length - (MAX_SNAPSHOT_COUNT - 1);
   return rows.filter((_row, index) => index === 0 || index > excessCount);
 }
@@ -75,11 +78,7 @@ export function mergeBottleRecords(current: BottleRecord, restored: BottleRecord
     current.snapshot && current.snapshot.takenAt >= restored.snapshot.takenAt
       ? current.snapshot
       : restored.snapshot;
-  const allRows = [...getSnapshotRows(current), ...getSnapshotRows(restored)];
-  const rowsById = new Map(allRows.map((row) => [row[0], row]));
-  rowsById.delete(snapshot.id);
-  const rows = [...rowsById.values()].sort(
-    ([, leftTime], [, rightTime]) => Date.parse(leftTime) - Date.parse(rightTime),
-  );
-  return { ...current, snapshot, earlierSnapshots: limitSnapshotRows(rows) };
+  const rows = new Set([...getSnapshotRows(current), ...getSnapshotRows(restored)]);
+  rows.delete(encodeSnapshot(snapshot));
+  return { ...current, snapshot, earlierSnapshots: limitSnapshotRows([...rows].sort()) };
 }

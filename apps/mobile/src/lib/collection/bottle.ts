@@ -45,13 +45,11 @@ export const bottleSchema = bottleMatchSchema.extend({
   pricePaid: z.object({ amount: amountSchema, currency: currencySchema }).nullable(),
 });
 
-const valueKindSchema = z.enum(["auction", "retail", "none"]);
-
 export const valueSnapshotSchema = z.object({
   id: z.string(),
   bottleId: z.string(),
   takenAt: z.iso.datetime(),
-  kind: valueKindSchema,
+  kind: z.enum(["auction", "retail", "none"]),
   typical: amountSchema.nullable(),
   low: amountSchema.nullable(),
   high: amountSchema.nullable(),
@@ -74,26 +72,12 @@ export const valueSnapshotSchema = z.object({
   volumeMl: z.number(),
 });
 
-/** A superseded snapshot without its field names and links, which are most of its size. */
-const snapshotRowSchema = z.tuple([
-  z.string(), // id
-  z.string(), // takenAt
-  valueKindSchema,
-  z.number().nullable(), // typical
-  z.number().nullable(), // low
-  z.number().nullable(), // high
-  z.number(), // salesCount
-  z.string(), // currency
-  z.number(), // windowMonths
-  z.array(z.string()), // sourceNames
-]);
-
 export const bottleRecordSchema = z.object({
   bottle: bottleSchema,
   /** The latest snapshot; null until the bottle has been valued. */
   snapshot: valueSnapshotSchema.nullable(),
-  /** Oldest first. */
-  earlierSnapshots: z.array(snapshotRowSchema),
+  /** Oldest first, each encoded by `encodeSnapshot`. */
+  earlierSnapshots: z.array(z.string()),
 });
 
 export const collectionValuePointSchema = z.object({
@@ -112,6 +96,5 @@ export type BottleIdentity = z.infer<typeof bottleIdentitySchema>;
 export type BottleMatch = z.infer<typeof bottleMatchSchema>;
 export type Bottle = z.infer<typeof bottleSchema>;
 export type ValueSnapshot = z.infer<typeof valueSnapshotSchema>;
-export type SnapshotRow = z.infer<typeof snapshotRowSchema>;
 export type BottleRecord = z.infer<typeof bottleRecordSchema>;
 export type CollectionValuePoint = z.infer<typeof collectionValuePointSchema>;

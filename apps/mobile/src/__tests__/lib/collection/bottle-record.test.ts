@@ -17,7 +17,7 @@ function createValuedRecord(indexes, overrides = {}) {
 }
 
 function getSnapshotIds({ earlierSnapshots, snapshot }) {
-  return [...earlierSnapshots.map(([id]) => id), snapshot.id];
+  return [...earlierSnapshots.map((row) => JSON.parse(row)[1]), snapshot.id];
 }
 
 test("past the limit, a record keeps its first snapshot and the most recent ones", () => {

@@ -1,0 +1,115 @@
+import { expect, test } from "./helpers/app";
+import { createCameraOptions } from "./helpers/camera";
+import { getRow, openWithSamples, swipeRow } from "./helpers/collection";
+
+test.use(createCameraOptions("springbank-15"));
+
+function pressButton(page, name) {
+  return page.getByRole("button", { name, exact: true }).click();
+}
+
+function listStoredKeys(page, part) {
+  return page.evaluate(
+    (text) => Object.keys(localStorage).filter((key) => key.includes(text)),
+    part,
+  );
+}
+
+test("a scanned bottle survives a restart, reopens and can be deleted", async ({ app, page }) => {
+  await app.open("/");
+  await pressButton(page, "Take photo");
+  await expect(page.getByText(/sales? · last 24 months/)).toBeVisible();
+  await page.getByRole("button", { name: "Save to collection" }).dblclick();
+  await expect(page.getByText("Saved to your collection")).toBeVisible();
+  await page.getByRole("textbox", { name: "Notes" }).pressSequentially("Top shelf");
+
+  await page.goto("/collection");
+  await expect(page.getByText("1 bottle", { exact: true })).toBeVisible();
+  await getRow(page, "Springbank 15").click();
+  await expect(page.getByRole("textbox", { name: "Notes" })).toHaveValue("Top shelf");
+  expect(await listStoredKeys(page, ":photo:")).toHaveLength(1);
+
+  await pressButton(page, "Delete bottle");
+  await pressButton(page, "Delete");
+  await expect(page.getByText("No bottles yet")).toBeVisible();
+  expect(await listStoredKeys(page, ":photo:")).toEqual([]);
+  expect(await listStoredKeys(page, ":bottle:")).toEqual([]);
+});
+
+test("Undo after a swipe returns the row to its closed position", async ({ app, page }) => {
+  await openWithSamples(app, page);
+  const row = getRow(page, "Caol Ila");
+  const box = await row.boundingBox();
+
+  await swipeRow(page, row);
+  await page.getByRole("button", { name: /^Undo/ }).click();
+
+  await expect.poll(() => row.boundingBox()).toEqual(box);
+});
+
+test("the row that replaces a swiped one is closed and opens on a tap", async ({ app, page }) => {
+  await openWithSamples(app, page);
+
+  await swipeRow(page, getRow(page, "Springbank"));
+  await expect(page.getByText("Springbank 15 Year Old deleted")).toBeVisible();
+
+  expect((await getRow(page, "Macallan").boundingBox()).x).toBe(0);
+  await getRow(page, "Macallan").tap();
+  await expect(page).toHaveURL(/bottle\/sample-1/);
+});
+
+for (const [name, distance] of Object.entries({ short: 40, reversed: -170 })) {
+  test(`a ${name} swipe deletes nothing`, async ({ app, page }) => {
+    await openWithSamples(app, page);
+
+    await swipeRow(page, getRow(page, "Macallan"), distance);
+    await swipeRow(page, getRow(page, "Yamazaki"));
+
+    await expect(page.getByText("£773.00")).toBeVisible();
+  });
+}
+
+test.describe("in Arabic", () => {
+  test.use({ locale: "ar-AE" });
+
+  test("a swipe to the right deletes", async ({ app, page }) => {
+    await openWithSamples(app, page);
+
+    await swipeRow(page, getRow(page, "Macallan"));
+
+    await expect(page.getByText(app.t("collection.undo"), { exact: true })).toBeVisible();
+  });
+});
+
+test("the sort menu reorders the rows each time it is used", async ({ app, page }) => {
+  await openWithSamples(app, page);
+  const topY = (await getRow(page, "Springbank").boundingBox()).y;
+
+  for (const [order, firstName] of Object.entries({ Value: "Macallan", Name: "Caol Ila" })) {
+    await page.getByRole("button", { name: /^Sort by/ }).click();
+    await page.getByRole("radio", { name: order }).click();
+
+    await expect.poll(async () => (await getRow(page, firstName).boundingBox()).y).toBe(topY);
+  }
+});
+
+test("Refresh all values the sample bottles through the server", async ({ app, page }) => {
+  await openWithSamples(app, page);
+
+  await pressButton(page, "Refresh all values");
+
+  await expect(page.getByText("5 bottles refreshed")).toBeVisible();
+});
+
+test("a collection of 2,000 bottles renders only the rows near the screen", async ({
+  app,
+  page,
+}) => {
+  await app.open("/collection");
+
+  await app.runDevAction("Add 2,000 bottles");
+
+  await expect(page.getByText("2,000 bottles", { exact: true })).toBeVisible({ timeout: 60_000 });
+  await expect(getRow(page, "Springbank").first()).toBeVisible();
+  expect(await page.getByRole("button", { name: /Year Old/ }).count()).toBeLessThan(40);
+});
