@@ -5,21 +5,26 @@ function pressButton(page, name) {
   return page.getByRole("button", { name, exact: true }).click();
 }
 
-for (const [state, store, buttonKey] of [
+for (const [state, store, isBuying] of [
   ["ready", "sandbox"],
   ["price-loading", "price loading"],
   ["store-unavailable", "unavailable"],
-  ["purchasing", "purchase pending", "paywall.buy"],
-  ["cancelled", "purchase cancelled", "paywall.buy"],
-  ["failed", "purchase failed", "paywall.buy"],
-  ["nothing-to-restore", "restore not found", "restorePurchase.action"],
+  ["purchasing", "purchase pending", true],
+  ["cancelled", "purchase cancelled", true],
+  ["failed", "purchase failed", true],
 ]) {
   test(`paywall: ${state}`, async ({ app, page }) => {
     await app.open("/paywall", { scenarios: { store } });
-    if (buttonKey) await pressButton(page, app.t(buttonKey, { price: "£9.99" }));
+    if (isBuying) await pressButton(page, /£9\.99/);
     await app.captureScreenshots(`paywall-${state}`);
   });
 }
+
+test("paywall: nothing to restore", async ({ app, page }) => {
+  await app.open("/paywall");
+  await pressButton(page, app.t("restorePurchase.action"));
+  await app.captureScreenshots("paywall-nothing-to-restore");
+});
 
 for (const [state, store, storage] of [
   ["found", "restore found", {}],

@@ -1,5 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Divider } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/IconButton";
@@ -23,6 +24,7 @@ export default function PaywallScreen() {
 
   // With large text, pinned buttons and their notice would leave no room for the benefits.
   const areActionsPinned = fontScale <= 1.3;
+  const isCompact = height < COMPACT_WINDOW_HEIGHT;
   const darkBackground = { backgroundColor: colors.summaryStart };
 
   return (
@@ -37,10 +39,11 @@ export default function PaywallScreen() {
         style={[styles.closeButton, darkBackground, { top: insets.top + 6 }]}
       />
       <ScrollView bounces={false}>
-        <PaywallHeader isCompact={height < COMPACT_WINDOW_HEIGHT} />
+        <PaywallHeader isCompact={isCompact} />
         <ProBenefits />
         {!areActionsPinned && <PaywallActions />}
       </ScrollView>
+      {areActionsPinned && isCompact && <Divider />}
       {areActionsPinned && <PaywallActions />}
     </View>
   );

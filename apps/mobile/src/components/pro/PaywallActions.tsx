@@ -19,10 +19,12 @@ const NOTICES: Record<PaywallProblem, ProblemNotice> = {
 };
 
 export function PaywallActions() {
-  const { t } = useLocalizer();
+  const { t, isRtl } = useLocalizer();
   const paywall = usePaywall();
   const { price, problem, isPurchasing, isRestoring } = paywall;
   const notice = problem && NOTICES[problem];
+  // Without isolation, right-to-left text moves the symbol of "£9.99" behind the digits.
+  const priceText = isRtl ? `\u2068${price}\u2069` : `${price}`;
 
   return (
     <View style={styles.actions}>
@@ -38,7 +40,7 @@ export function PaywallActions() {
         />
       ) : (
         <Button
-          label={isPurchasing ? t("paywall.purchasing") : t("paywall.buy", { price })}
+          label={isPurchasing ? t("paywall.purchasing") : t("paywall.buy", { price: priceText })}
           isLoading={isPurchasing}
           isDisabled={isRestoring}
           onPress={paywall.buyPro}

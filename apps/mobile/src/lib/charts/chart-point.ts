@@ -1,5 +1,3 @@
-import { parseISO } from "date-fns";
-
 import { convertMoney, type Money, type UnitsPerEuro } from "@/lib/money/money";
 
 /** `time` is the local midnight in epoch milliseconds, and `amount` is in minor units. */
@@ -18,7 +16,9 @@ export function toChartPoints(
     .flatMap((value) => {
       const money = convertMoney(value, currency, unitsPerEuro);
       if (!money) return [];
-      const time = parseISO(value.date).getTime();
+      // Faster than parseISO, which matters for years of daily points.
+      const [year, month, day = 1] = value.date.split("-").map(Number);
+      const time = new Date(year!, month! - 1, day).getTime();
       return { time, amount: money.amount, salesCount: value.salesCount };
     })
     .sort((left, right) => left.time - right.time);

@@ -10,7 +10,7 @@ const STYLESHEET = `
   h1 { margin: 2pt 0 4pt; font-size: 19pt; }
   header { display: flex; align-items: center; justify-content: space-between; gap: 18pt; margin-bottom: 14pt; }
   .brand { color: ${colors.primary}; font-size: 11pt; }
-  .summary { min-width: 150pt; padding: 10pt 14pt; border-radius: 8pt; background: ${colors.primaryContainer}; }
+  .summary { flex: none; min-width: 150pt; padding: 10pt 14pt; border-radius: 8pt; background: ${colors.primaryContainer}; }
   .total { font-size: 21pt; white-space: nowrap; }
   .muted { color: ${colors.onSurfaceVariant}; font-size: 8pt; }
   .notes { margin-top: 2pt; font-size: 8pt; white-space: pre-wrap; }
@@ -23,8 +23,8 @@ const STYLESHEET = `
   th:last-child, td:last-child { padding-inline-end: 0; }
   .photo { width: 41pt; }
   .photo > * { display: block; width: 36pt; height: 48pt; border-radius: 4pt; background: ${colors.surfaceVariant}; object-fit: cover; }
-  .bottle { width: 38%; overflow-wrap: anywhere; }
-  .basis { padding-inline-start: 12pt; overflow-wrap: break-word; }
+  .bottle { width: 33%; overflow-wrap: anywhere; }
+  .basis { min-width: 88pt; padding-inline-start: 12pt; overflow-wrap: break-word; }
   .number { text-align: end; }
   td.number { white-space: nowrap; }
   .sum td { border-top: 1pt solid ${colors.primary}; border-bottom: 0; font-size: 11pt; font-weight: 700; }
