@@ -7,6 +7,8 @@ paths:
   /identify:
     post:
       operationId: identifyBottle
+      description: Returns up to five bottlings for a label photo or a typed name,
+        best first.
       tags:
       - identify
       requestBody:
@@ -27,21 +29,62 @@ paths:
               schema:
                 $ref: '#/components/schemas/Error'
           description: ''
+        '408':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '411':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '413':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '415':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: ''
   /valuation:
     get:
       operationId: getValuation
+      description: Returns a bottling's market prices, in minor units of the requested
+        currency.
       parameters:
       - in: query
         name: catalogId
         schema:
           type: string
           minLength: 1
+          maxLength: 500
         required: true
       - in: query
         name: currency
         schema:
           type: string
           minLength: 1
+          pattern: ^[A-Za-z]{3}$
+        description: 'ISO 4217 code: EUR or a currency that the ECB currently publishes.'
         required: true
       tags:
       - valuation
@@ -57,7 +100,25 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-          description: ''
+          description: catalogId or currency is missing or invalid.
+        '404':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: No bottling has this catalogId.
+        '429':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The rate limit is exceeded; see Retry-After.
+        '503':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+          description: The database or exchange rates are unavailable.
 components:
   schemas:
     Error:
@@ -90,9 +151,11 @@ components:
         photo:
           type: string
           format: binary
+          description: A JPEG of at most 5 MB and 25 megapixels.
         query:
           type: string
           minLength: 1
+          description: A typed name, in place of `photo`.
           maxLength: 200
     IdentifyResult:
       type: object
@@ -182,6 +245,7 @@ components:
           type: string
         market:
           type: string
+          description: ISO 3166 code, such as GB or CA-BC.
         date:
           type: string
           format: date

@@ -7,3 +7,7 @@ urlpatterns = [
     path("identify", IdentifyView.as_view()),
     path("valuation", ValuationView.as_view()),
 ]
+
+handler400 = "config.errors.handle_bad_request"
+handler404 = "config.errors.handle_not_found"
+handler500 = "config.errors.handle_server_error"

@@ -6,8 +6,19 @@ MAX_QUERY_LENGTH = 200
 
 
 class IdentifySerializer(serializers.Serializer[Any]):
-    photo = serializers.FileField(required=False)
-    query = serializers.CharField(required=False, max_length=MAX_QUERY_LENGTH)
+    photo = serializers.FileField(
+        required=False, help_text="A JPEG of at most 5 MB and 25 megapixels."
+    )
+    query = serializers.CharField(
+        required=False, max_length=MAX_QUERY_LENGTH, help_text="A typed name, in place of `photo`."
+    )
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if not attrs:
+            raise serializers.ValidationError("Send either photo or query.", code="required")
+        if len(attrs) > 1:
+            raise serializers.ValidationError("Send either photo or query, not both.")
+        return attrs
 
 
 class MatchSerializer(serializers.Serializer[Any]):

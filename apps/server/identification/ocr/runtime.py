@@ -1,0 +1,39 @@
+"""ONNX Runtime sessions for the PP-OCRv6 models that the rapidocr package contains."""
+
+from importlib.resources import files
+
+import cv2
+import numpy as np
+import onnxruntime
+from numpy.typing import ArrayLike, NDArray
+
+BgrImage = NDArray[np.uint8]
+
+# Each image operation takes well under a millisecond, too little for a thread pool.
+cv2.setNumThreads(0)
+
+
+def create_session(model_name: str, thread_count: int) -> onnxruntime.InferenceSession:
+    options = onnxruntime.SessionOptions()
+    options.intra_op_num_threads = thread_count
+    # Memory patterns are cached per input shape, and almost every input has a new shape.
+    options.enable_mem_pattern = False
+    model_path = files("rapidocr") / "models" / f"{model_name}.onnx"
+    return onnxruntime.InferenceSession(
+        str(model_path), options, providers=["CPUExecutionProvider"]
+    )
+
+
+def run_model(
+    session: onnxruntime.InferenceSession, image: BgrImage, mean: ArrayLike, deviation: ArrayLike
+) -> NDArray[np.float32]:
+    """Return the model's output for one image, standardized by channel."""
+    standardized = (image - np.asarray(mean, np.float32)) / np.asarray(deviation, np.float32)
+    batch = np.ascontiguousarray(standardized.transpose(2, 0, 1)[np.newaxis])
+    output: NDArray[np.float32] = session.run(None, {"x": batch})[0][0]
+    return output
+
+
+def resize_image(image: BgrImage, width: int, height: int) -> BgrImage:
+    interpolation = cv2.INTER_AREA if height < image.shape[0] else cv2.INTER_CUBIC
+    return np.asarray(cv2.resize(image, (width, height), interpolation=interpolation), np.uint8)
