@@ -1,8 +1,7 @@
 import { ApiError } from "@/lib/api/api-error";
 import type { Match } from "@/lib/api/types";
+import { waitForDelay } from "@/lib/async/delay";
 import type { IdentifyClient } from "@/services/identify-client";
-
-import { waitForDelay } from "./delay";
 
 const SLOW_RESPONSE_MS = 15_000;
 

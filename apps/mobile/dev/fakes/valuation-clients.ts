@@ -2,11 +2,10 @@ import { format, subMonths } from "date-fns";
 
 import { ApiError } from "@/lib/api/api-error";
 import type { PricePoint, Sale, Valuation } from "@/lib/api/types";
+import { waitForDelay } from "@/lib/async/delay";
 import { DISPLAY_CURRENCIES } from "@/lib/money/currencies";
 import { convertMoney, type UnitsPerEuro } from "@/lib/money/money";
 import type { ValuationClient } from "@/services/valuation-client";
-
-import { waitForDelay } from "./delay";
 
 const SOURCE_NAME = "Sample data";
 const SLOW_RESPONSE_MS = 8000;

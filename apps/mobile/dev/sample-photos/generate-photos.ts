@@ -1,5 +1,4 @@
-/** Draws the sample bottle photos. Run from apps/mobile: npx tsx dev/sample-photos/generate-photos.ts */
-import { execFileSync } from "node:child_process";
+/** Draws the sample photos: `CHROMIUM_PATH=… npx tsx dev/sample-photos/generate-photos.ts`. */
 import { readFileSync } from "node:fs";
 import path from "node:path";
 
@@ -117,9 +116,7 @@ function drawBottle({
 }
 
 async function generatePhotos(): Promise<void> {
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? execFileSync("which", ["chromium"]).toString().trim();
-  const browser = await chromium.launch({ executablePath });
+  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
   const page = await browser.newPage({ viewport: { width: WIDTH, height: HEIGHT } });
   const fontUrl = `data:font/ttf;base64,${readFileSync(FONT_PATH).toString("base64")}`;
   const style = `body { margin: 0 } @font-face { font-family: Label; src: url(${fontUrl}) }`;

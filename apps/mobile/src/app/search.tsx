@@ -18,7 +18,7 @@ export default function SearchScreen() {
   const chooseResult = useChooseSearchResult(bottleId);
 
   function openManualEntry(): void {
-    router.push({ pathname: "/manual-entry", params: { name: text.trim(), bottleId } });
+    router.navigate({ pathname: "/manual-entry", params: { name: text.trim(), bottleId } });
   }
 
   return (

@@ -8,7 +8,8 @@ function toApiError(error: AxiosError): ApiError {
   if (code === AxiosError.ETIMEDOUT) return new ApiError("timeout");
   if (!response) return new ApiError("network");
   if (response.status === 429) {
-    return new ApiError("rate-limited", Number(response.headers["retry-after"]) || null);
+    const retryAfterSeconds = Number(response.headers["retry-after"]);
+    return new ApiError("rate-limited", retryAfterSeconds > 0 ? retryAfterSeconds : null);
   }
   // A proxy's HTML error page has no `code`, and says nothing about the request itself.
   const isApiResponse = typeof (response.data as { code?: unknown } | null)?.code === "string";
@@ -30,7 +31,7 @@ export function createHttpClient(baseURL: string, timeoutMs: number): AxiosInsta
   client.interceptors.response.use(
     (response) => {
       // A captive portal answers 200 with HTML.
-      if (typeof response.data !== "object") throw new ApiError("server");
+      if (typeof response.data !== "object" || response.data === null) throw new ApiError("server");
       return response;
     },
     (error: AxiosError) => Promise.reject(toApiError(error)),

@@ -23,7 +23,7 @@ export function AlternativesSection({ alternatives, onChoose }: AlternativesSect
         <ActionRow
           icon="magnify"
           label={t("nameSearch.title")}
-          onPress={() => router.push("/search")}
+          onPress={() => router.navigate("/search")}
         />
       </MatchList>
     </Section>

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
@@ -26,7 +26,15 @@ export function BottlingChoice({ options, selectedMatch, onChoose }: BottlingCho
         </Text>
         <Text variant="secondary">{t("result.whichBottlingHint")}</Text>
       </View>
-      <View role="radiogroup" aria-label={t("result.whichBottling")} style={styles.options}>
+      {/* One scrolling row keeps the price in view however many options there are. */}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        role="radiogroup"
+        aria-label={t("result.whichBottling")}
+        style={styles.scroller}
+        contentContainerStyle={styles.options}
+      >
         {options.map((option) => {
           const isSelected = option === selectedMatch;
           const backgroundColor = isSelected ? colors.primary : colors.surfaceVariant;
@@ -44,16 +52,16 @@ export function BottlingChoice({ options, selectedMatch, onChoose }: BottlingCho
             </Touchable>
           );
         })}
-      </View>
+      </ScrollView>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: "row", flexWrap: "wrap", gap: 8, marginTop: 4 },
+  scroller: { marginHorizontal: -16, marginTop: 2 },
+  options: { gap: 8, paddingHorizontal: 16 },
   option: {
     minHeight: MIN_TOUCH_SIZE,
-    maxWidth: "100%",
     justifyContent: "center",
     paddingHorizontal: 16,
     borderRadius: MIN_TOUCH_SIZE / 2,

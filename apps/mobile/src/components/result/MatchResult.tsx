@@ -63,7 +63,7 @@ export function MatchResult({ selection }: MatchResultProps) {
         {bottlingOptions.length > 0 && (
           <BottlingChoice options={bottlingOptions} selectedMatch={match} onChoose={chooseMatch} />
         )}
-        {!isSaving && <OwnedBottleCard identity={match} />}
+        <OwnedBottleCard identity={match} />
         <ResultValueCard price={price} catalogId={match.catalogId} />
         {price.status === "loaded" && price.estimate && price.estimate.kind !== "none" && (
           <AskingPriceCard

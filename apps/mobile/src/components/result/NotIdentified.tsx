@@ -25,7 +25,7 @@ export function NotIdentified() {
           <Button
             variant="text"
             label={t("nameSearch.title")}
-            onPress={() => router.push("/search")}
+            onPress={() => router.navigate("/search")}
           />
         </EmptyState>
       </ScrollContent>

@@ -1,4 +1,5 @@
 import { useRouter } from "expo-router";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
@@ -16,7 +17,9 @@ type OwnedBottleCardProps = { identity: BottleIdentity };
 /** Renders nothing unless the collection already holds this bottling. */
 export function OwnedBottleCard({ identity }: OwnedBottleCardProps) {
   const { t } = useLocalizer();
-  const { ownedCount, incrementableId } = findOwnedBottles(useBottleRecords(), identity);
+  // Read once, so that the bottle being saved does not appear here while Result closes.
+  const [records] = useState(useBottleRecords());
+  const { ownedCount, incrementableId } = findOwnedBottles(records, identity);
   const { isRunning, runExclusively } = useExclusiveAction();
   const changeQuantity = useChangeQuantity();
   const router = useRouter();

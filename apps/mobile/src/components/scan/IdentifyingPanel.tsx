@@ -1,4 +1,4 @@
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator } from "react-native";
 
 import { Button } from "@/components/Button";
 import { useAppTheme } from "@/hooks/use-app-theme";
@@ -15,7 +15,7 @@ export function IdentifyingPanel() {
     <ScanPanel
       photoUri={photoUri}
       graphic={
-        <ActivityIndicator size={52} color={colors.amber} aria-label={t("common.loading")} />
+        <ActivityIndicator size="large" color={colors.amber} aria-label={t("common.loading")} />
       }
       title={t("scan.identifying")}
     >

@@ -10,7 +10,7 @@ type ScanPanelProps = PropsWithChildren<{
   graphic: ReactNode;
   title: string;
   message?: string;
-  /** Shown blurred behind the content. */
+  /** Shown blurred behind the content; null while it is being prepared. */
   photoUri?: string | null;
 }>;
 
@@ -22,11 +22,17 @@ export function ScanPanel({ graphic, title, message, photoUri, children }: ScanP
       colors={[colors.summaryEnd, colors.summaryStart]}
       style={StyleSheet.absoluteFill}
     >
-      {photoUri ? (
+      {photoUri !== undefined && (
         <View style={[StyleSheet.absoluteFill, styles.photoBackground]}>
-          <Image source={photoUri} cachePolicy="none" blurRadius={12} style={styles.photo} />
+          <Image
+            source={photoUri}
+            cachePolicy="none"
+            blurRadius={12}
+            transition={150}
+            style={styles.photo}
+          />
         </View>
-      ) : null}
+      )}
       <ScrollView contentContainerStyle={styles.content}>
         {graphic}
         <View aria-live="polite" style={styles.texts}>

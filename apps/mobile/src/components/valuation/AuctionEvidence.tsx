@@ -33,7 +33,7 @@ export function AuctionEvidence({ estimate, catalogId }: AuctionEvidenceProps) {
           <Divider />
           <Touchable
             accessibilityHint={t("valueCard.seeSales")}
-            onPress={() => router.push({ pathname: "/sales", params: { catalogId } })}
+            onPress={() => router.navigate({ pathname: "/sales", params: { catalogId } })}
             style={styles.row}
           >
             <Text variant="secondary" style={styles.label}>
