@@ -18,11 +18,11 @@ def lock_catalog() -> None:
         cursor.execute("SELECT pg_advisory_xact_lock(%s)", [CATALOG_LOCK_KEY])
 
 
-def create_catalog_revision(starter_checksum: str = "") -> None:
-    """Increase the catalog version. Call it inside the transaction that writes the bottlings."""
+def create_catalog_revision(starter_checksum: str = "") -> int:
+    """Return a new catalog version. Call it inside the transaction that writes the bottlings."""
     # The lock makes revisions commit in id order, so a reader never misses a lower one.
     lock_catalog()
-    CatalogRevision.objects.create(starter_checksum=starter_checksum)
+    return CatalogRevision.objects.create(starter_checksum=starter_checksum).pk
 
 
 @transaction.atomic

@@ -14,18 +14,18 @@ FEIS_ILE = "feisile"
 UNCHILLFILTERED = "unchillfiltered"
 
 
-def _split_words(words: str) -> frozenset[str]:
+def _build_word_set(words: str) -> frozenset[str]:
     return frozenset(words.split())
 
 
-_FILLER_WORDS = _split_words(
+_FILLER_WORDS = _build_word_set(
     """a an and the of in by from for with de du la ex no nr number release bottling
     bottled bottle whisky whiskey whiskie distilled distilling vintage aged year
     annual yo yr pet nas official ob proof s"""
 )
-_CASK_WORDS = _split_words("cask barrel oak wood finish matured hogshead butt")
-STYLE_TERMS = _split_words("malt grain blend potstill")
-_ORIGIN_WORDS = _split_words(
+_CASK_WORDS = _build_word_set("cask barrel oak wood finish matured hogshead butt")
+STYLE_TERMS = _build_word_set("malt grain blend potstill")
+_ORIGIN_WORDS = _build_word_set(
     """scotch scotland islay highland speyside lowland campbeltown island orkney irish canadian
     japanese american kentucky tennessee texas indiana colorado indian welsh english swedish
     taiwanese australian tasmanian"""
@@ -35,7 +35,7 @@ _DESCRIPTIVE_WORDS = (
     | STYLE_TERMS
     | {SPECIAL_RELEASE}
     | _ORIGIN_WORDS
-    | _split_words("straight pure old original label edition serie collection range distillery")
+    | _build_word_set("straight pure old original label edition serie collection range distillery")
 )
 
 _PHRASE_REPLACEMENTS = {
@@ -52,11 +52,13 @@ _PHRASE_REPLACEMENTS = {
     r"(?:diageo )?special releases?": SPECIAL_RELEASE,
     r"pedro ximenez": "px",
     r"feis ile": FEIS_ILE,
+    r"from the barrel": "fromthebarrel",
     r"de luxe": "deluxe",
     r"hand ?fill(?:ed)?": "handfilled",
     r"(?:non|un) ?chill ?filtered": UNCHILLFILTERED,
     r"double double": "doubledouble",
-    r"natural colou?r|isle of \w+(?= single| malt)": "",
+    r"natural colou?r|isle of (?:skye|islay|arran|jura|mull)|west(?= highland)": "",
+    # None joins the words, so that they are looked up as one number.
     r"(?:twenty|thirty|forty) (?:one|two|three|four|five|six|seven|eight|nine)": None,
 }
 _PHRASE_PATTERN = re.compile(rf"\b(?:{'|'.join(f'({key})' for key in _PHRASE_REPLACEMENTS)})\b")
@@ -70,30 +72,26 @@ _SYNONYMS = {
     **{word: str(number) for number, word in enumerate(_ORDINAL_WORDS.split(), 1)},
     "anniv": "anniversary",
     "bbl": "barrel",
+    "bbn": "bourbon",
     "bib": "bonded",
     "blended": "blend",
-    "bond": "bonded",
-    "co": "company",
-    "ltd": LIMITED,
-    "bbn": "bourbon",
     "blk": "black",
+    "bond": "bonded",
     "bourb": "bourbon",
     "bourbn": "bourbon",
     "brbn": "bourbon",
-    "cndn": "canadian",
-    "dbl": "double",
-    "ksbw": "bourbon",
-    "lny": "lunar new year",
-    "whk": "whisky",
-    "whky": "whisky",
-    "whsk": "whisky",
-    "wky": "whisky",
     "brl": "barrel",
+    "cndn": "canadian",
+    "co": "company",
     "cs": CASK_STRENGTH,
+    "dbl": "double",
     "doublewood": "double wood",
     "ed": "edition",
     "finished": "finish",
+    "ksbw": "bourbon",
     "ky": "kentucky",
+    "lny": "lunar new year",
+    "ltd": LIMITED,
     "maturation": "matured",
     "portwood": "port wood",
     "res": "reserve",
@@ -101,7 +99,11 @@ _SYNONYMS = {
     "sherrywood": "sherry wood",
     "tn": "tennessee",
     "vol": "volume",
+    "whk": "whisky",
+    "whky": "whisky",
+    "whsk": "whisky",
     "whsky": "whisky",
+    "wky": "whisky",
 }
 _WORD_PART_PATTERN = re.compile(r"0*(\d+(?:\.\d+)*)(?:st|nd|rd|th)?|([^\d.]+)")
 

@@ -38,6 +38,10 @@ _BOTTLING_PATTERNS = (
     re.compile(rf"{_YEAR} *(?:release|edition|bottling)\b"),
     # These keywords belong to the expression, so only the year is consumed.
     re.compile(rf"(?:releases?|edition|feis\s*ile|festival)[ :]*(?P<consumed>{_YEAR})"),
+)
+# With an age the year can be the vintage: "Hazelburn 2007 Limited Edition 13 Year Old".
+_AGELESS_BOTTLING_PATTERNS = (
+    *_BOTTLING_PATTERNS,
     re.compile(rf"(?P<consumed>{_YEAR}) *(?:special|limited) *(?:release|edition)"),
 )
 _YEAR_PATTERN = re.compile(_YEAR)
@@ -59,7 +63,8 @@ def extract_years(text: WorkingText, age_years: int | None) -> Years:
     current_year = timezone.now().year
     era = _extract_era(text)
     vintage = _extract_year(text, _VINTAGE_PATTERNS, "vintage", current_year)
-    bottling_year = _extract_year(text, _BOTTLING_PATTERNS, "bottling_year", current_year + 1)
+    bottling_patterns = _BOTTLING_PATTERNS if age_years else _AGELESS_BOTTLING_PATTERNS
+    bottling_year = _extract_year(text, bottling_patterns, "bottling_year", current_year + 1)
 
     bare_matches = _YEAR_PATTERN.finditer(text.folded)
     for match in sorted(bare_matches, key=lambda match: match["year"]):

@@ -59,27 +59,27 @@ def agrees_in_style(title: Title, entry: StarterEntry) -> bool:
 
 def explains_terms(title: Title, entry: StarterEntry) -> bool:
     """Return whether every distinctive term of the title is true of the entry."""
-    bottling = entry.bottling
     is_special_release = SPECIAL_RELEASE in title.identity.terms.descriptive
-    if is_special_release and bottling.prior > MAX_LIMITED_RELEASE_PRIOR:
+    if is_special_release and entry.bottling.prior > MAX_LIMITED_RELEASE_PRIOR:
         return False
     unexplained = title.identity.terms.distinctive - entry.allowed_terms
-    if not unexplained or not unexplained <= CONDITIONAL_TERMS:
-        return not unexplained
-    is_named = bool(entry.identity.terms.distinctive or entry.identity.years)
-    if (bottling.abv or 0) >= MIN_CASK_STRENGTH_ABV or (
-        bottling.abv is None and entry.identity.years
-    ):
-        unexplained -= {CASK_STRENGTH}
-    if (bottling.abv or 0) >= MIN_UNCHILLFILTERED_ABV:
-        unexplained -= {UNCHILLFILTERED}
-    if is_named and bottling.prior <= MAX_LIMITED_RELEASE_PRIOR and not entry.identity.era:
-        unexplained -= {LIMITED}
-    if entry.identity.terms.distinctive and (entry.release_year or is_one_off(entry)):
-        unexplained -= {FEIS_ILE}
-    if is_one_off(entry):
-        unexplained -= {CASK_STRENGTH, LIMITED}
-    return not unexplained
+    return all(_is_implied_by_facts(term, entry) for term in unexplained)
+
+
+def _is_implied_by_facts(term: str, entry: StarterEntry) -> bool:
+    abv, identity = entry.bottling.abv, entry.identity
+    if term == CASK_STRENGTH:
+        # A dated release has no ABV in the catalog when its casks differ in strength.
+        is_strong = bool(identity.years) if abv is None else abv >= MIN_CASK_STRENGTH_ABV
+        return is_strong or is_one_off(entry)
+    if term == UNCHILLFILTERED:
+        return (abv or 0) >= MIN_UNCHILLFILTERED_ABV
+    if term == LIMITED:
+        is_named = bool(identity.terms.distinctive or identity.years) and not identity.era
+        return (is_named and entry.bottling.prior <= MAX_LIMITED_RELEASE_PRIOR) or is_one_off(entry)
+    if term == FEIS_ILE:
+        return bool(identity.terms.distinctive) and bool(entry.release_year or is_one_off(entry))
+    return False
 
 
 def agrees_in_release(title: Title, entry: StarterEntry) -> bool:
@@ -128,7 +128,9 @@ def _has_only_one_date(title: Title, entry: StarterEntry) -> bool:
     bottling = entry.bottling
     is_named = bool(entry.identity.terms.distinctive)
     if is_one_off(entry):
-        return is_named or not title.attributes.vintage
+        # "Dailuaine 1980 34 Year Old Cask Strength" is the only Dailuaine 34 of its kind.
+        is_cask_strength = CASK_STRENGTH in title.identity.terms.distinctive
+        return is_named or is_cask_strength or not title.attributes.vintage
     # A rare release with its own name, age and strength has one vintage: Timeless 31 is a 1988.
     return (
         title.has_leading_year

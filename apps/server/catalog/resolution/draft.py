@@ -51,9 +51,8 @@ def build_strength_variant(draft: Draft) -> Draft:
 
 def build_bottling(draft: Draft) -> Bottling:
     title = draft.title
-    vintage = title.attributes.vintage if title.has_leading_year else title.get_stated_vintage()
-    if title.identity.bottler or title.identity.cask_number:
-        vintage = title.attributes.vintage
+    is_vintage = title.has_leading_year or title.identity.bottler or title.identity.cask_number
+    vintage = title.attributes.vintage if is_vintage else title.get_stated_vintage()
     return Bottling(
         id=draft.catalog_id,
         brand=title.brand,
@@ -77,7 +76,7 @@ def _find_base(title: Title, candidates: list[Candidate]) -> StarterEntry | None
     closest = [c.entry for c in candidates if c.rank.get_name_fit() == best_fit]
     if len({entry.identity.terms.distinctive for entry in closest}) > 1:
         return None
-    base = min(closest, key=lambda entry: entry.bottling.id)
+    base = min(closest, key=lambda entry: (bool(entry.identity.batch), entry.bottling.id))
     if not title.identity.terms.distinctive <= base.allowed_terms:
         return None
     return base
@@ -111,7 +110,8 @@ def _reduce_identity(title: Title, base: StarterEntry | None) -> Identity:
 
 def _format_expression(title: Title, base: StarterEntry | None) -> str:
     attributes = title.attributes
-    if base and not (base.identity.years - {base.bottling.vintage, base.release_year}):
+    # A year inside the starter expression belongs to that release alone.
+    if base and base.identity.years <= {base.bottling.vintage, base.release_year}:
         parts = [base.bottling.expression]
     else:
         parts = [attributes.series or "", clean_name(title.name, title.brand.country)]

@@ -14,7 +14,9 @@ _NOISE = (
     rf"(?:(?:\bwith|\bw/|\band|[&+,]) *(?:(?:\d|a|two) *x? *)?|\b\d *x *){ACCESSORY}"
     r"(?: x ?\d| set| pack)?",
     rf"\b(?:(?:with|in|no|without) )?(?:gift|wooden|presentation|original) {_PACKAGING}\b",
+    r"\b(?:lighted )?display (?:box|case)\b|- collection only\b",
     r"\b(?:with|in|no|without) (?:box|tube|tin)\b|\b(?:boxed|unboxed|unopened|sealed)\b",
+    r"\b[\d.]+ ?ppm\b|\bbtac\b|\b(?:buffalo trace )?antique collection\b",
     r"\b1 ?x(?= ?\d)",
 )
 _NOISE_PATTERN = re.compile("|".join(_NOISE), re.IGNORECASE)
