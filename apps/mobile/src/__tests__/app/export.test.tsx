@@ -7,6 +7,7 @@ import {
   createRecord,
   getBottleKey,
 } from "../helpers/collection-fixtures";
+import { pressButton } from "../helpers/interactions";
 import { createProTestServices, createProUserServices } from "../helpers/pro-services";
 import { renderApp } from "../helpers/render-app";
 
@@ -19,11 +20,6 @@ const RECORDS = [
     { kind: "retail", typical: 6800, low: null, high: null, salesCount: 0 },
   ),
 ];
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
 
 function queryCreateButton() {
   return screen.queryByRole("button", { name: "Create and share" });

@@ -6,17 +6,13 @@ import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 import { unavailableBilling } from "@/services/billing";
 import { ENTITLEMENT_KEY } from "@/stores/entitlement-store";
 
+import { pressButton } from "../helpers/interactions";
 import { createProUserServices } from "../helpers/pro-services";
 import { renderApp } from "../helpers/render-app";
 import { createFakeConnectivity } from "../helpers/test-services";
 
 const PRO_STATUS = "Unlocked for good. Thank you.";
 const REMOVAL_QUESTION = "The store has no record. Remove Pro on this device?";
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
-}
 
 async function readEntitlement({ secureStorage }) {
   return JSON.parse(await secureStorage.getItem(ENTITLEMENT_KEY));
