@@ -10,9 +10,11 @@ _CASK_DRINKS = (
     r"|beer|stout|porter|ale|ipa|lager|cider|sake|umeshu|vermouth"
 )
 _OTHER_DRINKS = (
-    r"gin|genever|vodka|liqueur|liquor|likor|schnapps|absinthe|aquavit|akvavit|grappa|pisco"
+    # "Liqueur Scotch Whisky" is an old term for a blend of high quality.
+    r"liqueur(?! (?:blended )?scotch whisky)"
+    r"|gin|genever|vodka|liquor|likor|schnapps|absinthe|aquavit|akvavit|grappa|pisco"
     r"|cachaca|shochu|soju|baijiu|moonshine|cocktail|bitters|highball|new make|spirit drink"
-    r"|irish cream|bourbon cream|cream liqueur|flavou?red"
+    r"|irish cream|bourbon cream|cream liqueur|flavou?red|botanist"
 )
 _CASK_WORDS = (
     r"casks?|caskmates|barrels?|barriques?|butts?|hogsheads?|puncheons?|pipes?|wood|oak"
