@@ -8,15 +8,13 @@ from catalog.attributes.age import NUMBER_WORDS
 from catalog.models import STANDARD_VOLUME_ML
 from identification.matching.index.entry import BrandEntry, Entry
 from identification.matching.label.display import format_words
-from identification.matching.label.facts import Number
 from identification.matching.label.label import Label
-from identification.matching.label.label_text import Line, Word
+from identification.matching.label.lines import Line, Word
+from identification.matching.label.numbers import LIKELY_STRENGTH, Number
 from identification.matching.vocabulary import BOILERPLATE_WORDS, CASK_TYPE_WORDS
 from identification.matching.words import is_number, split_name
 
-MIN_NUMBER_STRENGTH = 0.4
 CLEAR_BRAND_STRENGTH = 0.65
-MIN_BOTTLER_STRENGTH = 0.6
 MIN_LINE_SALIENCE = 0.2
 MIN_SINGLE_CASK_SALIENCE = 0.55
 # Further lines join the expression if they reach this share of the first line's salience.
@@ -37,7 +35,7 @@ def read_bottling(label: Label, brand: BrandEntry, brand_words: tuple[Word, ...]
     facts = label.facts
     named_words = find_brand_words(label, brand).union(brand_words)
     bottler = label.find_independent_bottler(brand, named_words)
-    if bottler and bottler.strength < MIN_BOTTLER_STRENGTH:
+    if bottler and not bottler.is_firm:
         bottler = None
     if bottler:
         named_words |= _find_name_words(label, bottler.spellings)
@@ -92,7 +90,7 @@ def _select_number(numbers: list[Number], brand: BrandEntry) -> int | None:
         (
             number.value
             for number in numbers
-            if number.strength >= MIN_NUMBER_STRENGTH and str(number.value) not in brand_words
+            if number.strength >= LIKELY_STRENGTH and str(number.value) not in brand_words
         ),
         None,
     )

@@ -1,13 +1,14 @@
-"""The label snippets that a match shows as its evidence."""
+"""What a match shows of its label: the supporting snippets, and details the catalog lacks."""
 
 from dataclasses import replace
 
-from identification.matching.features import find_expression
+from identification.matching.features.candidate import read_expression
 from identification.matching.index.entry import Entry
 from identification.matching.label.label import Label
+from identification.matching.label.numbers import LIKELY_STRENGTH
 from identification.matching.words import split_name
 
-MIN_DETAIL_QUALITY = 0.5
+MIN_DETAIL_QUALITY = 0.6
 MIN_TERM_QUALITY = 0.75
 RELEASE_TERMS = (
     "Cask Strength",
@@ -26,20 +27,23 @@ RELEASE_TERMS = (
 
 def complete_entry(label: Label, entry: Entry) -> Entry:
     """Add what the label states and the catalog leaves open: batches differ in these details."""
-    attributes = label.facts.attributes
-    ages = [age.value for age in label.facts.ages if age.strength >= MIN_DETAIL_QUALITY]
-    batch = attributes.batch and f"Batch {attributes.batch}"
-    year = attributes.bottling_year
-    is_release = year and not attributes.sources["bottling_year"].isdigit()
+    age_years = entry.age_years
+    if entry.vintage and not age_years:
+        age_years = next((a.value for a in label.facts.ages if a.strength >= LIKELY_STRENGTH), None)
     return replace(
         entry,
-        age_years=entry.age_years or (ages[0] if ages and entry.vintage else None),
-        edition=entry.edition
-        or batch
-        or (f"{year} Release" if is_release else "")
-        or _find_release_terms(label, entry),
+        age_years=age_years,
+        edition=entry.edition or _read_edition(label) or _find_release_terms(label, entry),
         abv=entry.abv or label.facts.abv,
     )
+
+
+def _read_edition(label: Label) -> str:
+    attributes = label.facts.attributes
+    if attributes.batch:
+        return f"Batch {attributes.batch}"
+    is_stated = attributes.bottling_year and not attributes.sources["bottling_year"].isdigit()
+    return f"{attributes.bottling_year} Release" if is_stated else ""
 
 
 def _find_release_terms(label: Label, entry: Entry) -> str:
@@ -58,13 +62,13 @@ def collect_details(label: Label, entry: Entry) -> tuple[str, ...]:
     """Return what the label shows of `entry`, in the catalog's spelling rather than the OCR's."""
     facts = label.facts
     is_as_read = entry.catalog_id is None
-    expression, evidence = find_expression(label, entry)
+    expression = read_expression(label, entry)
     age = next((age for age in facts.ages if age.value == entry.age_years), None)
     details = []
     if is_as_read or label.get_brand_reading(entry.brand.name):
         details.append(entry.brand.name.upper())
-    if is_as_read or evidence.quality >= MIN_DETAIL_QUALITY:
-        details.append(expression.upper())
+    if is_as_read or expression.evidence.quality >= MIN_DETAIL_QUALITY:
+        details.append(expression.name.upper())
     if age:
         details.append(f"AGED {age.value} YEARS" if age.is_stated else str(age.value))
     if entry.vintage and label.text.find_reading(str(entry.vintage)).quality:

@@ -1,5 +1,6 @@
 """The competing explanations of a label, each with its features."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass
 
 from identification.matching.as_read import (
@@ -8,30 +9,43 @@ from identification.matching.as_read import (
     read_bottling,
     read_unlisted_brand,
 )
-from identification.matching.candidates import find_candidates
 from identification.matching.details import complete_entry
-from identification.matching.features import (
-    Features,
-    compute_as_read_features,
-    compute_brand_features,
-    compute_catalog_features,
-)
+from identification.matching.features import expression, numbers, release
+from identification.matching.features.brand import compare_brand
+from identification.matching.features.candidate import Features, create_candidate
+from identification.matching.features.reading import rate_reading
 from identification.matching.index.catalog_index import CatalogIndex
 from identification.matching.index.entry import Entry
 from identification.matching.label.label import Label
-from identification.matching.label.label_text import Word
+from identification.matching.label.lines import Word
 from identification.matching.label.names import BrandReading
+from identification.matching.retrieval import retrieve_entries
 from identification.matching.words import split_name
 
+COMPARISONS = (
+    expression.compare_expression,
+    expression.compare_grain,
+    expression.rate_unexplained_text,
+    numbers.compare_age,
+    numbers.compare_vintage,
+    numbers.compare_abv,
+    numbers.compare_volume,
+    release.compare_bottler,
+    release.compare_era,
+    release.compare_cask_number,
+    release.compare_edition,
+)
+MIDDLE_PRIOR = 3
+# With one of these features, an era or batch variant may outrank its standard release.
+VARIANT_EVIDENCE = {"edition_equal", "era_equal", "rare_abv_equal"}
 MAX_AS_READ_BRAND_COUNT = 2
 MIN_AS_READ_BRAND_QUALITY = 0.5
 MIN_RIVAL_STRENGTH_SHARE = 0.75
-VARIANT_EVIDENCE = {"edition_equal", "era_equal", "rare_abv_equal"}
 
 
 @dataclass(frozen=True, slots=True)
 class Hypothesis:
-    """With `entry` None, the bottle is one that the label does not let us name."""
+    """With `entry` None, the bottle is one that the legible text does not name."""
 
     entry: Entry | None
     features: Features
@@ -39,44 +53,50 @@ class Hypothesis:
 
 def create_hypotheses(label: Label, index: CatalogIndex) -> list[Hypothesis]:
     """Return the hypotheses. The first is that the photo shows no whisky that we can name."""
-    candidates = find_candidates(label, index)
-    readings = _select_distinct_brands(label)
-    brands = {reading.brand for reading in readings} | {entry.brand for entry in candidates}
-    brand_features = {brand: compute_brand_features(label, brand) for brand in brands}
-    brand_words = {brand: find_brand_words(label, brand) for brand in brands}
-
-    standard_releases = {_get_release(entry) for entry in candidates if not entry.edition}
-
+    entries = retrieve_entries(label, index)
     hypotheses = [Hypothesis(None, {"unknown": 1, "no_whisky_word": 1 - label.whisky_strength})]
-    for entry in candidates:
-        features = compute_catalog_features(label, entry, brand_words[entry.brand])
-        is_variant = entry.edition and _get_release(entry) in standard_releases
-        if is_variant and VARIANT_EVIDENCE.isdisjoint(features):
-            features["variant_unread"] = 1
-        hypotheses.append(
-            Hypothesis(
-                entry if features["contradiction"] else complete_entry(label, entry),
-                brand_features[entry.brand] | features,
-            )
-        )
-    for reading in readings:
-        brand = reading.brand
-        features = {"unknown_bottling": 1, "sparse_text": 1 - label.completeness}
-        hypotheses.append(Hypothesis(None, brand_features[brand] | features))
-        as_read = read_bottling(label, brand)
-        siblings = [entry for entry in candidates if entry.brand == brand]
-        if reading.evidence.quality >= MIN_AS_READ_BRAND_QUALITY and not any(
-            _is_listed_as(as_read, entry) for entry in siblings
-        ):
-            features = compute_as_read_features(label, as_read)
-            hypotheses.append(Hypothesis(as_read.entry, brand_features[brand] | features))
-    if label.whisky_strength and (unlisted := read_unlisted_brand(label)):
-        hypotheses.append(Hypothesis(unlisted.entry, compute_as_read_features(label, unlisted)))
+    hypotheses += _create_catalog_hypotheses(label, entries)
+    for reading in _select_distinct_brands(label):
+        hypotheses += _create_unlisted_hypotheses(label, reading, entries)
+    if label.whisky_strength and (as_read := read_unlisted_brand(label)):
+        hypotheses.append(Hypothesis(as_read.entry, rate_reading(label, as_read)))
     return hypotheses
 
 
+def _create_catalog_hypotheses(label: Label, entries: list[Entry]) -> Iterator[Hypothesis]:
+    standard_releases = {_get_release(entry) for entry in entries if not entry.edition}
+    for brand in dict.fromkeys(entry.brand for entry in entries):
+        brand_words = find_brand_words(label, brand)
+        brand_features = compare_brand(label, brand, brand_words)
+        for entry in (entry for entry in entries if entry.brand is brand):
+            candidate = create_candidate(label, entry, brand_words)
+            features = brand_features | {"prior": entry.prior - MIDDLE_PRIOR}
+            for compare in COMPARISONS:
+                features |= compare(candidate)
+            is_variant = entry.edition and _get_release(entry) in standard_releases
+            if is_variant and VARIANT_EVIDENCE.isdisjoint(features):
+                features["variant_unread"] = 1
+            is_contradicted = "contradiction" in features
+            yield Hypothesis(entry if is_contradicted else complete_entry(label, entry), features)
+
+
+def _create_unlisted_hypotheses(
+    label: Label, reading: BrandReading, entries: list[Entry]
+) -> Iterator[Hypothesis]:
+    """Yield "some other bottling of this brand", and that bottling as read from the label."""
+    brand = reading.brand
+    features = compare_brand(label, brand, find_brand_words(label, brand))
+    yield Hypothesis(
+        None, features | {"unknown_bottling": 1, "sparse_text": 1 - label.completeness}
+    )
+    as_read = read_bottling(label, brand)
+    is_listed = any(entry.brand is brand and _is_listed_as(as_read, entry) for entry in entries)
+    if reading.evidence.quality >= MIN_AS_READ_BRAND_QUALITY and not is_listed:
+        yield Hypothesis(as_read.entry, features | rate_reading(label, as_read))
+
+
 def _get_release(entry: Entry) -> tuple[object, ...]:
-    return entry.brand, entry.expression, entry.age_years, entry.vintage, entry.bottler
+    return entry.brand.name, entry.expression, entry.age_years, entry.vintage, entry.bottler
 
 
 def _select_distinct_brands(label: Label) -> list[BrandReading]:
@@ -94,18 +114,14 @@ def _select_distinct_brands(label: Label) -> list[BrandReading]:
 def _is_listed_as(as_read: AsRead, entry: Entry) -> bool:
     """Return whether the reading says nothing that `entry` does not, so it is no alternative."""
     read = as_read.entry
+    if read.edition not in ("", entry.edition) or read.volume_ml != entry.volume_ml:
+        return False
+    if not (read.age_years or read.vintage or read.bottler or read.expression):
+        return True
     entry_letters = "".join(split_name(" ".join((entry.expression, *entry.aliases, entry.edition))))
-    is_bare_brand = not (read.age_years or read.vintage or read.bottler or read.expression)
     return (
-        read.edition in ("", entry.edition)
-        and read.volume_ml == entry.volume_ml
-        and (
-            is_bare_brand
-            or (
-                (read.age_years, read.vintage, read.bottler)
-                == (entry.age_years, entry.vintage, entry.bottler)
-                and bool(entry.expression) <= bool(read.expression)
-                and all(word.text in entry_letters for word in as_read.expression_words)
-            )
-        )
+        (read.age_years, read.vintage, read.bottler)
+        == (entry.age_years, entry.vintage, entry.bottler)
+        and bool(read.expression or not entry.expression)
+        and all(word.text in entry_letters for word in as_read.expression_words)
     )

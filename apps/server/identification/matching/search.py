@@ -13,6 +13,7 @@ from identification.matching.index.catalog_index import CatalogIndex
 from identification.matching.index.postings import Postings
 from identification.matching.index.store import get_index
 from identification.matching.match import MAX_MATCH_COUNT, Match, create_match
+from identification.matching.retrieval import select_highest
 from identification.matching.words import is_number, split_name
 
 Scores = NDArray[np.float32]
@@ -34,8 +35,8 @@ OTHER_SIZE_SCORE = -4
 ABV_SCORE = 1
 # Among equal matches, the bottling with the fewest details that the query omits comes first.
 OMITTED_DETAIL_SCORE = -0.6
-# The score of "none of these", relative to a bottling that matches every term.
-NO_MATCH_SCORE = -4
+# The score of "none of these". A common bottling that matches every term scores about 5.
+NO_MATCH_SCORE = -0.5
 
 
 def search_bottlings(query: str) -> list[Match]:
@@ -44,39 +45,38 @@ def search_bottlings(query: str) -> list[Match]:
     terms = _split_query(query, attributes, index)
     if not terms or not len(index):
         return []
+    rows, scores = _score_terms(terms, index)
+    volume_ml = attributes.volume_ml or STANDARD_VOLUME_ML
+    size_score = OTHER_SIZE_SCORE if attributes.volume_ml else OMITTED_DETAIL_SCORE
+    scores += size_score * (index.volumes[rows] != volume_ml)
+    scores += ABV_SCORE * (index.abvs[rows] == attributes.abv) + PRIOR_SCORE * index.priors[rows]
+    odds = np.exp(scores)
+    probabilities = odds / (odds.sum() + np.exp(NO_MATCH_SCORE))
+    return [
+        create_match(index.get_entry(rows[position]), float(probabilities[position]), ())
+        for position in select_highest(scores, MAX_MATCH_COUNT)
+    ]
+
+
+def _score_terms(terms: list[str], index: CatalogIndex) -> tuple[NDArray[np.intp], Scores]:
+    """Return the rows that match enough of the terms, and their scores."""
     weights = [GENERIC_TERM_WEIGHT if term in GENERIC_WORDS else 1 for term in terms]
     matched_weights = np.zeros(len(index), dtype=np.float32)
     brand_qualities = np.zeros(len(index), dtype=np.float32)
     omitted_counts = index.word_counts + (index.ages > 0) + (index.vintages > 0)
     for term, weight in zip(terms, weights, strict=True):
         typos = _find_typos(term, index)
-        by_brand = _rate_words(term, typos, index.brand_postings, len(index.brands))
-        # A brand's own name outranks an alias that contains it, such as "Aberlour-Glenlivet".
-        by_brand[index.brand_postings.get_rows(term)] *= ALIAS_QUALITY
-        by_brand[index.brand_name_postings.get_rows(term)] = 1
-        brand_quality = by_brand[index.brand_indexes]
+        brand_quality = _rate_brands(term, typos, index).take(index.brand_indexes)
         own_quality = _rate_bottlings(term, typos, index)
         matched_weights += weight * np.maximum(brand_quality, own_quality)
         brand_qualities = np.maximum(brand_qualities, weight * brand_quality)
         omitted_counts -= own_quality > brand_quality
-
     rows = np.flatnonzero(matched_weights >= MIN_MATCHED_SHARE * sum(weights))
-    scores = (
+    return rows, (
         TERM_SCORE * (matched_weights[rows] - sum(weights))
         + BRAND_SCORE * brand_qualities[rows]
-        + PRIOR_SCORE * index.priors[rows]
-        + OTHER_SIZE_SCORE
-        * (index.volumes[rows] != (attributes.volume_ml or STANDARD_VOLUME_ML))
-        * (1 if attributes.volume_ml else 0.1)
-        + ABV_SCORE * (index.abvs[rows] == attributes.abv)
         + OMITTED_DETAIL_SCORE * np.maximum(omitted_counts[rows], 0)
     )
-    odds = np.exp(scores)
-    probabilities = odds / (odds.sum() + np.exp(NO_MATCH_SCORE + PRIOR_SCORE * 5))
-    return [
-        create_match(index.get_entry(rows[position]), float(probabilities[position]), ())
-        for position in np.argsort(-scores, kind="stable")[:MAX_MATCH_COUNT]
-    ]
 
 
 def _split_query(query: str, attributes: Attributes, index: CatalogIndex) -> list[str]:
@@ -109,9 +109,18 @@ def _find_typos(term: str, index: CatalogIndex) -> dict[str, float]:
     return typos | index.lexicon.find_similar_words([term], MIN_TYPO_SIMILARITY)[0]
 
 
+def _rate_brands(term: str, typos: dict[str, float], index: CatalogIndex) -> Scores:
+    qualities = _rate_words(term, typos, index.brand_postings, len(index.brands))
+    # A brand's own name outranks an alias that contains it, such as "Aberlour-Glenlivet".
+    qualities[index.brand_postings.get_rows(term)] = ALIAS_QUALITY
+    qualities[index.brand_name_postings.get_rows(term)] = 1
+    return qualities
+
+
 def _rate_bottlings(term: str, typos: dict[str, float], index: CatalogIndex) -> Scores:
     qualities = _rate_words(term, typos, index.bottling_postings, len(index))
-    if number := int(term) if term.isdecimal() and len(term) <= 4 else NUMBER_WORDS.get(term):
+    number = int(term) if term.isdecimal() and len(term) <= 4 else NUMBER_WORDS.get(term)
+    if number:
         if len(term) == 1:
             qualities[index.ages // 10 == number] = NUMBER_PREFIX_QUALITY
         qualities[(index.ages == number) | (index.vintages == number)] = 1

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable
 
-from identification.matching.label.label_text import Word
+from identification.matching.label.lines import Word
 from identification.matching.vocabulary import KNOWN_WORDS
 
 MIN_DISPLAY_QUALITY = 0.8

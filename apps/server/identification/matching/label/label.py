@@ -5,7 +5,8 @@ from identification.matching.index.catalog_index import CatalogIndex
 from identification.matching.index.entry import BrandEntry
 from identification.matching.label.drink import Drink, classify_drink, rate_whisky
 from identification.matching.label.facts import LabelFacts, read_facts
-from identification.matching.label.label_text import LabelText, Word
+from identification.matching.label.label_text import LabelText
+from identification.matching.label.lines import Word
 from identification.matching.label.names import (
     BottlerReading,
     BrandReading,
@@ -53,7 +54,7 @@ class Label:
 
 def read_label(lines: Sequence[TextLine], index: CatalogIndex) -> Label:
     text = LabelText(lines, index.lexicon)
-    facts = read_facts(text)
+    facts = read_facts(text.lines)
     bottler = read_bottler(text, facts, index)
     bottler_words = set(bottler.evidence.words if bottler else ())
     brands = [

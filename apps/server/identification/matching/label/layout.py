@@ -13,7 +13,7 @@ MIN_CENTRALITY = 0.4
 
 def compute_prominences(lines: Sequence[TextLine]) -> list[float]:
     """Return 0 to 1 for each line: 1 for central text as tall as the tallest legible word."""
-    sizes = [line.height * _compute_centrality(line) for line in lines]
+    sizes = [line.height * compute_centrality(line) for line in lines]
     word_sizes = [size for size, line in zip(sizes, lines, strict=True) if _is_legible_word(line)]
     reference_size = max(word_sizes or sizes, default=0)
     return [min(size / reference_size, 1) if reference_size else 0 for size in sizes]
@@ -32,6 +32,10 @@ def is_adjacent(line: TextLine, other: TextLine) -> bool:
     return is_continued_by(line, other) or is_continued_by(other, line)
 
 
+def compute_distance(line: TextLine, other: TextLine) -> float:
+    return abs(line.center_x - other.center_x) + abs(line.center_y - other.center_y)
+
+
 def _compute_gaps(line: TextLine, other: TextLine) -> tuple[float, float]:
     return (
         abs(line.center_x - other.center_x) - (line.width + other.width) / 2,
@@ -39,7 +43,7 @@ def _compute_gaps(line: TextLine, other: TextLine) -> tuple[float, float]:
     )
 
 
-def _compute_centrality(line: TextLine) -> float:
+def compute_centrality(line: TextLine) -> float:
     offset = max(abs(line.center_x - 0.5) - CENTRAL_HALF_WIDTH, 0)
     return 1 - (1 - MIN_CENTRALITY) * offset / (0.5 - CENTRAL_HALF_WIDTH)
 

@@ -8,7 +8,9 @@ from identification.matching.index.catalog_index import CatalogIndex
 from identification.matching.index.entry import BrandEntry
 from identification.matching.index.postings import Postings
 from identification.matching.label.facts import LabelFacts
-from identification.matching.label.label_text import Evidence, LabelText, Word
+from identification.matching.label.label_text import LabelText
+from identification.matching.label.lines import Word
+from identification.matching.label.readings import Evidence
 from identification.matching.vocabulary import BOILERPLATE_WORDS, KNOWN_WORDS
 from identification.matching.words import split_name
 
@@ -16,6 +18,7 @@ MAX_BRAND_COUNT = 5
 MIN_BRAND_QUALITY = 0.25
 MIN_PARTIAL_DISTINCTIVENESS = 0.45
 MIN_BOTTLER_QUALITY = 0.6
+FIRM_BOTTLER_STRENGTH = 0.6
 # Names with fewer distinctive letters also occur in prose and OCR noise.
 DISTINCTIVE_LETTER_COUNT = 7
 CUSTOMER_PATTERN = re.compile(
@@ -42,6 +45,10 @@ class BottlerReading:
     spellings: tuple[str, ...]
     evidence: Evidence
     strength: float
+
+    @property
+    def is_firm(self) -> bool:
+        return self.strength >= FIRM_BOTTLER_STRENGTH
 
 
 def read_brands(text: LabelText, facts: LabelFacts, index: CatalogIndex) -> list[BrandReading]:

@@ -2,7 +2,8 @@
 
 from statistics import median
 
-from identification.matching.label.label_text import LabelText, Line, Word
+from identification.matching.label.label_text import LabelText
+from identification.matching.label.lines import Line, Word
 from identification.matching.vocabulary import BOILERPLATE_WORDS, CASK_TYPE_WORDS, STOCK_PHRASES
 from identification.matching.words import is_number
 

@@ -11,6 +11,7 @@ import pytest
         pytest.param(["BOWMORE", "AGED 12 YEARS", "BOTTLED BY CADENHEAD"], id="a bottler"),
         pytest.param(["BOWMORE", "OLD MALT CASK", "AGED 12 YEARS"], id="a bottler's series"),
         pytest.param(["BOWMORE", "AGED 12 YEARS", "5cl"], id="a miniature"),
+        pytest.param(["BOWMORE", "AGED 12 YEARS", "47ml"], id="an odd miniature"),
         pytest.param(["BOWMORE", "AGED 12 YEARS", "70° PROOF"], id="an unlisted era"),
         pytest.param(["BOWMORE", "AGED 12 YEARS", "SINGLE CASK NO. 4512"], id="a single cask"),
         pytest.param(["ARDBEG", "THUNDERCLAP", "SCOTCH WHISKY"], id="another expression"),

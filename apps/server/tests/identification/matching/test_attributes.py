@@ -1,5 +1,7 @@
 import pytest
 
+from identification.text_line import TextLine
+
 
 @pytest.mark.parametrize(
     "age_lines",
@@ -95,3 +97,18 @@ def test_official_expression_is_not_a_bottler_series(find_best_match):
 
 def test_label_supplies_the_batch_that_the_catalog_leaves_open(find_best_match):
     assert find_best_match("ARDBEG", "CORRYVRECKAN", "BATCH 3").bottling == "Batch 3"
+
+
+def test_age_on_a_neighboring_bottle_loses_to_the_central_one(find_best_match):
+    neighbor = TextLine("AGED 10 YEARS", 0.99, 0.07, 0.3, 0.12, 0.03)
+    match = find_best_match("SPRINGBANK", "AGED 18 YEARS", other_lines=[neighbor])
+    assert match.catalog_id == "springbank-18-year-old"
+
+
+def test_importer_is_not_a_bottler(find_best_match):
+    match = find_best_match("BOWMORE", "12 YEARS OLD", "IMPORTED BY LA MAISON DU WHISKY")
+    assert match.catalog_id == "bowmore-12-year-old"
+
+
+def test_years_that_lie_the_age_apart_give_the_vintage(find_best_match):
+    assert find_best_match("BOWMORE", "AGED 30 YEARS", "2019", "1989").vintage == 1989

@@ -1,12 +1,15 @@
 """Selects the few catalog rows that are worth scoring in full."""
 
+from typing import Any
+
 import numpy as np
+from numpy.typing import NDArray
 
 from identification.matching.index.catalog_index import CatalogIndex
 from identification.matching.index.entry import Entry
 from identification.matching.label.label import Label
 
-MAX_CANDIDATE_COUNT = 40
+MAX_ENTRY_COUNT = 40
 BRAND_SCORE = 8
 WORD_SCORE = 4
 NUMBER_SCORE = 3
@@ -17,7 +20,7 @@ UNREAD_WORD_SCORE = -0.3
 MIN_WORD_SCORE = 0.6 * WORD_SCORE
 
 
-def find_candidates(label: Label, index: CatalogIndex) -> list[Entry]:
+def retrieve_entries(label: Label, index: CatalogIndex) -> list[Entry]:
     brand_scores = np.zeros(len(index.brands), dtype=np.float32)
     for reading in label.brands:
         brand_scores[reading.brand_index] = BRAND_SCORE * reading.strength
@@ -38,5 +41,12 @@ def find_candidates(label: Label, index: CatalogIndex) -> list[Entry]:
         + NUMBER_SCORE * np.isin(index.vintages[rows], [v.value for v in label.facts.vintages])
         + ABV_SCORE * (index.abvs[rows] == label.facts.abv)
     )
-    best_rows = rows[np.argsort(-scores, kind="stable")[:MAX_CANDIDATE_COUNT]]
+    best_rows = rows[select_highest(scores, MAX_ENTRY_COUNT)]
     return [index.get_entry(row) for row in best_rows.tolist()]
+
+
+def select_highest(scores: NDArray[np.floating[Any]], count: int) -> NDArray[np.intp]:
+    """Return the positions of the `count` highest scores, in order, without sorting the rest."""
+    threshold = np.partition(scores, -count)[-count] if len(scores) > count else -np.inf
+    positions = np.flatnonzero(scores >= threshold)
+    return positions[np.argsort(-scores[positions], kind="stable")[:count]]

@@ -1,0 +1,30 @@
+from identification.matching.features.candidate import Features
+from identification.matching.index.entry import BrandEntry
+from identification.matching.label.label import Label
+from identification.matching.label.lines import Word
+
+
+def compare_brand(label: Label, brand: BrandEntry, brand_words: set[Word]) -> Features:
+    features = {"parent_brand_read": label.text.find_name(brand.parent_name).quality}
+    reading = label.get_brand_reading(brand.name)
+    if reading is None:
+        return features | {"brand_unread": 1}
+    quality = reading.evidence.quality
+    rival_strengths = [
+        other.strength
+        for other in label.brands
+        if other.brand.parent_name == brand.name or not brand_words >= {*other.evidence.words}
+    ]
+    other_name_sizes = [
+        salience * word.line.prominence
+        for word, salience in label.saliences.items()
+        if word not in brand_words
+    ]
+    return features | {
+        "brand_quality": quality,
+        "brand_prominence": quality * reading.evidence.prominence,
+        "brand_distinctiveness": quality * reading.distinctiveness,
+        "rival_brand": max(rival_strengths, default=0),
+        # A doubtful brand beside a large other name is probably a misreading.
+        "larger_name": (1 - quality) * max(other_name_sizes, default=0),
+    }

@@ -1,0 +1,51 @@
+from dataclasses import dataclass
+
+from identification.matching.index.entry import Entry
+from identification.matching.label.label import Label
+from identification.matching.label.lines import Word
+from identification.matching.label.readings import NO_EVIDENCE, Evidence
+from identification.matching.words import split_name
+
+Features = dict[str, float]
+
+
+@dataclass(frozen=True, slots=True)
+class ExpressionReading:
+    """The spelling of an entry's expression that the label supports best."""
+
+    name: str = ""
+    words: tuple[str, ...] = ()
+    evidence: Evidence = NO_EVIDENCE
+
+
+@dataclass(frozen=True, slots=True)
+class Candidate:
+    """A catalog entry beside a label."""
+
+    label: Label
+    entry: Entry
+    expression: ExpressionReading
+    explained_words: set[Word]
+    """The label's words that one of the entry's names accounts for."""
+
+
+def create_candidate(label: Label, entry: Entry, brand_words: set[Word]) -> Candidate:
+    names = (entry.expression, *entry.aliases, entry.edition, entry.bottler, entry.cask)
+    explained_words = brand_words.union(*map(label.text.find_occurrences, filter(None, names)))
+    if label.bottler and label.bottler.name == entry.bottler:
+        explained_words.update(label.bottler.evidence.words)
+    expression = read_expression(label, entry)
+    if brand_words.issuperset(expression.evidence.words):
+        expression = ExpressionReading()
+    return Candidate(label, entry, expression, explained_words)
+
+
+def read_expression(label: Label, entry: Entry) -> ExpressionReading:
+    readings = []
+    for name in filter(None, (entry.expression, *entry.aliases)):
+        # The brand's own name is no evidence for an expression such as "Ardbeg Day".
+        own_name = name.replace(entry.brand.name, "")
+        readings.append(
+            ExpressionReading(name, split_name(own_name), label.text.find_name(own_name))
+        )
+    return max(readings, key=lambda item: item.evidence.quality, default=ExpressionReading())

@@ -1,0 +1,56 @@
+from identification.matching.features.candidate import Candidate, Features
+from identification.matching.label.label_text import SCATTERED_NAME_FACTOR
+from identification.matching.label.names import DISTINCTIVE_LETTER_COUNT
+from identification.matching.words import split_name
+
+MAX_EXPRESSION_WEIGHT = 1.5
+MAX_UNEXPLAINED_SALIENCE = 1.5
+
+
+def compare_expression(candidate: Candidate) -> Features:
+    label, entry = candidate.label, candidate.entry
+    lexicon = label.text.lexicon
+    words, evidence = candidate.expression.words, candidate.expression.evidence
+    weight = min(sum(map(lexicon.get_weight, words)), MAX_EXPRESSION_WEIGHT)
+    features = {
+        "expression_read": weight * evidence.quality,
+        "expression_prominence": weight * evidence.quality * evidence.prominence,
+        "expression_phrase": evidence.quality * (evidence.is_phrase and len(words) > 1),
+    }
+    if not label.get_brand_reading(entry.brand.name):
+        rare_letter_count = sum(lexicon.get_rarity(word) * len(word) for word in words)
+        distinctiveness = min(rare_letter_count / DISTINCTIVE_LETTER_COUNT, 1)
+        features["expression_implies_brand"] = distinctiveness * evidence.quality**2
+    if entry.expression:
+        own_weight = min(sum(map(lexicon.get_weight, split_name(entry.expression))), 1)
+        unread_share = max(1 - evidence.quality / SCATTERED_NAME_FACTOR, 0)
+        features["expression_complete"] = evidence.quality**4
+        features["expression_unread"] = unread_share * own_weight
+        features["expression_absent"] = unread_share * label.completeness
+    return features
+
+
+def rate_unexplained_text(candidate: Candidate) -> Features:
+    """Rate the name-like words that the entry does not account for."""
+    saliences = {
+        word.text: salience
+        for word, salience in candidate.label.saliences.items()
+        if word not in candidate.explained_words
+    }
+    total = sum(salience**2 for salience in saliences.values())
+    largest = max(saliences.values(), default=0)
+    return {
+        "unexplained_text": min(total, MAX_UNEXPLAINED_SALIENCE),
+        "unexplained_name": largest,
+        # Beside the entry's expression a further name is a slogan; without it, another bottling.
+        "other_expression": largest**2 * (1 - candidate.expression.evidence.quality),
+    }
+
+
+def compare_grain(candidate: Candidate) -> Features:
+    """Tell a brand's rye from its bourbon, whose name often omits the grain."""
+    text, entry = candidate.label.text, candidate.entry
+    rye, bourbon = text.find_reading("rye").quality, text.find_reading("bourbon").quality
+    is_rye = "rye" in split_name(f"{entry.brand.name} {entry.expression}")
+    own_grain, other_grain = (rye, bourbon) if is_rye else (bourbon, rye)
+    return {} if own_grain else {"grain_conflict": other_grain}

@@ -1,0 +1,147 @@
+"""The ages and vintages on a label, each with how firmly it was read."""
+
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass, replace
+
+from django.utils import timezone
+from rapidfuzz.distance import Indel
+
+from catalog.attributes import Attributes
+from catalog.attributes.age import NUMBER_WORDS
+from identification.matching.label.layout import compute_centrality, is_adjacent
+from identification.matching.label.lines import Line
+from identification.matching.words import is_number
+
+FIRM_STRENGTH = 0.85
+LIKELY_STRENGTH = 0.4
+AGE_RANGE = range(3, 61)
+COMMON_AGES = (10, 12, 15, 18, 21, 25, 30)
+# Few labels state a lower age: it is more often a numeral that lost a digit.
+MIN_LIKELY_AGE = 6
+AGE_KEYWORDS = ("years", "aged", "yearsold", "agedyears", "ans", "jahre")
+MIN_KEYWORD_SIMILARITY = 0.66
+MAX_NUMERAL_LINE_WORD_COUNT = 4
+MAX_YEAR_LINE_WORD_COUNT = 6
+_YEAR_PATTERN = re.compile(r"19[3-9][0-9]|20[0-9][0-9]")
+# "No. 7", "20th", "46%", "#18" and "01" are not ages.
+_OTHER_NUMBER_WORDS = frozenset({"no", "n", "th"})
+_OTHER_NUMBER_PATTERN = re.compile(r"[%#]|^0")
+
+
+@dataclass(frozen=True, slots=True)
+class Number:
+    value: int
+    strength: float
+    is_stated: bool
+    """Whether the label says what the number is, as in "aged 12" or "distilled 1990"."""
+    line: Line
+
+    @property
+    def is_firm(self) -> bool:
+        return self.is_stated and self.strength >= FIRM_STRENGTH
+
+
+def get_strength(numbers: Sequence[Number], value: int | None) -> float:
+    return max((number.strength for number in numbers if number.value == value), default=0)
+
+
+def read_numbers(
+    attributes_by_line: dict[Line, Attributes], label_attributes: Attributes, lines: list[Line]
+) -> tuple[list[Number], list[Number]]:
+    """Return the ages and the vintages, strongest first."""
+    ages: list[Number] = []
+    vintages: list[Number] = []
+    for line, attributes in attributes_by_line.items():
+        ages += _read_age(line, attributes, lines)
+        vintages += _read_vintage(line, attributes, label_attributes)
+    ages, vintages = _rank_numbers(ages), _rank_numbers(vintages)
+    if ages and ages[0].strength >= LIKELY_STRENGTH:
+        ages[0], vintages = _reconcile_years(ages[0], vintages, lines)
+    return ages, vintages
+
+
+def has_age_keyword(line: Line) -> bool:
+    """Return whether the line says "years" or "aged" and little else, unlike "aged in oak"."""
+    sources = [word.spelling.source for word in line.words if not is_number(word.text)]
+    letters = "".join(source for source in sources if source not in NUMBER_WORDS)
+    return len(letters) >= 3 and any(
+        Indel.normalized_similarity(letters, keyword) >= MIN_KEYWORD_SIMILARITY
+        for keyword in AGE_KEYWORDS
+    )
+
+
+def is_age_numeral(line: Line, lines: list[Line]) -> bool:
+    """Return whether the line's number is short and an age keyword is on or beside the line."""
+    if any(len(word.text) > 2 for word in line.words if is_number(word.text)):
+        return False
+    neighbors = [other for other in lines if other is line or is_adjacent(line.box, other.box)]
+    return any(map(has_age_keyword, neighbors))
+
+
+def _rank_numbers(numbers: list[Number]) -> list[Number]:
+    """Weaken numbers near the photo's edge, which may be on a neighboring bottle, and sort."""
+    weighted = [
+        replace(number, strength=number.strength * compute_centrality(number.line.box) ** 0.5)
+        for number in numbers
+    ]
+    return sorted(weighted, key=lambda number: -number.strength)
+
+
+def _read_age(line: Line, attributes: Attributes, lines: list[Line]) -> Iterator[Number]:
+    confidence = line.box.confidence
+    if attributes.age_years:
+        yield Number(attributes.age_years, confidence, True, line)
+        return
+    value = None if attributes.sources else _read_numeral(line)
+    if value is None or value not in AGE_RANGE:
+        return
+    if is_age_numeral(line, lines):
+        yield Number(value, confidence * (1 if value >= MIN_LIKELY_AGE else 0.5), True, line)
+    elif len(line.words) <= 2:
+        # Ornaments are often read as one digit, and a number from 40 up is usually a strength.
+        plausibility = 0.9 if value in COMMON_AGES else 0.7 if 10 <= value < 40 else 0.3
+        size_factor = min(0.3 + line.prominence + 0.4 * any(map(has_age_keyword, lines)), 1)
+        yield Number(value, plausibility * size_factor * confidence**2, False, line)
+
+
+def _read_numeral(line: Line) -> int | None:
+    """Return the one number of a short line, in digits or in words."""
+    words = [word.text for word in line.words if word.text != "the"]
+    if len(words) > MAX_NUMERAL_LINE_WORD_COUNT or _OTHER_NUMBER_WORDS.intersection(words):
+        return None
+    numbers = [word for word in words if is_number(word)]
+    if len(numbers) == 1 and numbers[0].isdecimal():
+        return None if _OTHER_NUMBER_PATTERN.search(line.text) else int(numbers[0])
+    return NUMBER_WORDS.get("".join(word for word in words if word not in (*AGE_KEYWORDS, "old")))
+
+
+def _read_vintage(line: Line, attributes: Attributes, label: Attributes) -> Iterator[Number]:
+    year = attributes.vintage
+    if year is None:
+        return
+    if not attributes.sources["vintage"].isdigit():
+        yield Number(year, line.box.confidence, True, line)
+    elif year == label.vintage and len(line.words) <= MAX_YEAR_LINE_WORD_COUNT:
+        # A single cask's label always dates it; on other labels a small year is rarely a vintage.
+        is_dated = label.cask_number or label.bottler or label.bottling_year
+        size_factor = min((0.6 if is_dated else 0.2) + line.prominence, 1)
+        yield Number(year, 0.8 * size_factor * line.box.confidence**2, False, line)
+
+
+def _reconcile_years(
+    age: Number, vintages: list[Number], lines: list[Line]
+) -> tuple[Number, list[Number]]:
+    """Two years that lie the age apart confirm the age, and the earlier one is the vintage."""
+    line_by_year = {
+        int(word.text): line
+        for line in lines
+        for word in line.words
+        if _YEAR_PATTERN.fullmatch(word.text)
+    }
+    for year, line in line_by_year.items():
+        if year + age.value in line_by_year or year + age.value + 1 in line_by_year:
+            return Number(age.value, 1, True, age.line), [Number(year, 1, True, line)]
+    # A year too recent for the age is the year of bottling.
+    last_vintage = timezone.now().year - age.value
+    return age, [vintage for vintage in vintages if vintage.value <= last_vintage]
