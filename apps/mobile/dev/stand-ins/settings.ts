@@ -1,5 +1,6 @@
 import { Platform } from "react-native";
 
+import { waitForDelay } from "@/lib/async/delay";
 import type { Bytes } from "@/lib/backup/tar";
 import type { BackupFiles } from "@/services/backup-files";
 import type { LayoutDirection } from "@/services/layout-direction";
@@ -7,7 +8,6 @@ import type { Services } from "@/services/services";
 
 import { browserBackupFiles } from "../browser/backup-files";
 import { createBrowserLayoutDirection } from "../browser/layout-direction";
-import { waitForDelay } from "../fakes/delay";
 import { INVALID_BACKUPS } from "../fakes/invalid-backups";
 import { createMemoryFile } from "../fakes/memory-files";
 import { registerAction, registerScenario } from "../scenarios";
