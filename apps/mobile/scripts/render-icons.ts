@@ -1,4 +1,4 @@
-/** Renders the PNG files in assets/ from assets/mark.svg: `npx tsx scripts/render-icons.ts`. */
+/** Renders the PNG files in assets/ from assets/mark.svg: `npm run render:icons`. */
 import { readFileSync } from "node:fs";
 import path from "node:path";
 

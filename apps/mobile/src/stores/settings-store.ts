@@ -28,7 +28,10 @@ function getSettingKey(name: SettingName): string {
   return `dramworth:v1:setting:${name}`;
 }
 
-export function createSettingsStore({ storage, deviceLocales }: Services) {
+export function createSettingsStore({
+  storage,
+  deviceLocales,
+}: Pick<Services, "storage" | "deviceLocales">) {
   return createStore<SettingsState>((set) => {
     async function loadSetting(name: SettingName): Promise<void> {
       const text = await storage.getItem(getSettingKey(name));

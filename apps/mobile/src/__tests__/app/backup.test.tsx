@@ -10,6 +10,7 @@ import {
   getBottleKey,
   readStoredRecord,
 } from "../helpers/collection-fixtures";
+import { pressButton } from "../helpers/interactions";
 import { createProUserServices } from "../helpers/pro-services";
 import { renderApp } from "../helpers/render-app";
 import { computeSha256, createFakeBackupFiles } from "../helpers/settings-services";
@@ -19,11 +20,6 @@ import { createFakeConnectivity } from "../helpers/test-services";
 async function renderBackupScreen(overrides = {}) {
   const services = { connectivity: createFakeConnectivity(false), ...overrides };
   return renderApp({ url: "/settings/backup", services });
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole("button", { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function createBackup(services) {

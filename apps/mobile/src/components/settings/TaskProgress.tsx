@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
     gap: 4,
   },
-  status: { flexGrow: 1, flexBasis: 180, gap: 8 },
+  status: { flexGrow: 1, flexBasis: 120, gap: 8 },
   labels: { flexDirection: "row", gap: 8 },
   label: { flex: 1 },
   bar: { height: 6, borderRadius: 3 },

@@ -90,7 +90,7 @@ test("the version 1 fixture opens whole", async () => {
       {
         bottle: { id: "first", quantity: 2, pricePaid: { amount: 9500, currency: "GBP" } },
         snapshot: { typical: 22000, latestSale: { hammer: 23000 } },
-        earlierSnapshots: [expect.arrayContaining(["first-earlier", 21000])],
+        earlierSnapshots: [expect.stringContaining('"first-earlier","auction",21000')],
       },
       { bottle: { id: "second", distillery: "Lagavulin" }, snapshot: null },
     ],
