@@ -247,6 +247,15 @@ describe("asking price", () => {
     expect(screen.getByText("50% above typical")).toBeOnTheScreen();
   });
 
+  test("the typed price stays when another match is chosen", async () => {
+    await scanFromGallery();
+    await typeAskingPrice("185");
+
+    await pressButton(/Springbank 18/);
+
+    expect(await screen.findByDisplayValue("185")).toBeOnTheScreen();
+  });
+
   test("text that is no amount shows an error", async () => {
     await scanFromGallery();
 

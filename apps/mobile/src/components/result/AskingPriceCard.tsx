@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Badge } from "@/components/Badge";
@@ -22,21 +23,18 @@ const DIRECTION_ICONS: Record<PriceDirection, IconName> = {
 };
 
 type AskingPriceCardProps = {
-  estimate: ValueEstimate;
+  /** Null while there is no price. The typed text is kept for the next match. */
+  estimate: ValueEstimate | null;
   isMatchReliable: boolean;
-  text: string;
-  onChangeText: (text: string) => void;
 };
 
 /** Its colors stay neutral: whether a price is good is the buyer's judgement. */
-export function AskingPriceCard({
-  estimate,
-  isMatchReliable,
-  text,
-  onChangeText,
-}: AskingPriceCardProps) {
+export function AskingPriceCard({ estimate, isMatchReliable }: AskingPriceCardProps) {
   const localizer = useLocalizer();
   const { t } = localizer;
+  const [text, setText] = useState("");
+  if (!estimate || estimate.kind === "none") return null;
+
   const { currency, kind } = estimate;
   const askingAmount = parseMoneyInput(text, currency);
   const comparison = askingAmount
@@ -53,7 +51,7 @@ export function AskingPriceCard({
             label={t("askingPrice.title")}
             currency={currency}
             value={text}
-            onChangeText={onChangeText}
+            onChangeText={setText}
           />
         </View>
         <View aria-live="polite" style={styles.verdict}>
@@ -75,6 +73,6 @@ export function AskingPriceCard({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", columnGap: 12, rowGap: 8 },
-  field: { flexGrow: 1, flexBasis: 120 },
-  verdict: { flexGrow: 1, flexBasis: 170, justifyContent: "center" },
+  field: { flexGrow: 1, flexBasis: 110 },
+  verdict: { flexGrow: 3, flexBasis: 132, justifyContent: "center" },
 });

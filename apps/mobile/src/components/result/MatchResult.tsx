@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useRef } from "react";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { BottleDetailsCard } from "@/components/bottle/BottleDetailsCard";
@@ -32,8 +32,6 @@ export function MatchResult({ selection }: MatchResultProps) {
   const { matches, photoUri, chooseMatch } = useAppStore("scan", (state) => state);
   const price = useValueEstimate(match.catalogId);
   const { isSaving, saveResult } = useSaveResult(selection, price);
-  // The shop's price stays the same when the user corrects the match.
-  const [askingPriceText, setAskingPriceText] = useState("");
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   // The alternatives are at the bottom, and the chosen one's name and price at the top.
@@ -65,14 +63,10 @@ export function MatchResult({ selection }: MatchResultProps) {
         )}
         <OwnedBottleCard identity={match} />
         <ResultValueCard price={price} catalogId={match.catalogId} />
-        {price.status === "loaded" && price.estimate && price.estimate.kind !== "none" && (
-          <AskingPriceCard
-            estimate={price.estimate}
-            isMatchReliable={confidenceLevel === "high"}
-            text={askingPriceText}
-            onChangeText={setAskingPriceText}
-          />
-        )}
+        <AskingPriceCard
+          estimate={price.status === "loaded" ? price.estimate : null}
+          isMatchReliable={confidenceLevel === "high"}
+        />
         <PriceHistorySection catalogId={match.catalogId} />
         <Section title={t(matchedDetails.length > 0 ? "result.matchedDetails" : "result.details")}>
           <BottleDetailsCard identity={match} matchedDetails={matchedDetails} />

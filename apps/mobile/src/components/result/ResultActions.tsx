@@ -35,7 +35,7 @@ export function ResultActions({ isSaving, onSave }: ResultActionsProps) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: "row", gap: 10 },
-  scanAgain: { maxWidth: "42%" },
+  scanAgain: { maxWidth: "48%" },
   save: { flex: 1 },
   compact: { paddingHorizontal: 12 },
 });

@@ -53,5 +53,5 @@ export function AuctionEvidence({ estimate, catalogId }: AuctionEvidenceProps) {
 const styles = StyleSheet.create({
   latestSale: { marginTop: 4, marginBottom: -4 },
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 4 },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: 8 },
 });
