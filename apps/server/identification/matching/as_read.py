@@ -10,13 +10,14 @@ from identification.matching.index.entry import BrandEntry, Entry
 from identification.matching.label.display import format_words
 from identification.matching.label.label import Label
 from identification.matching.label.lines import Line, Word
-from identification.matching.label.numbers import LIKELY_STRENGTH, Number
-from identification.matching.vocabulary import BOILERPLATE_WORDS, CASK_TYPE_WORDS
+from identification.matching.label.numbers import Number
+from identification.matching.vocabulary import BOILERPLATE_WORDS, CASK_TYPE_WORDS, KNOWN_WORDS
 from identification.matching.words import is_number, split_name
 
 CLEAR_BRAND_STRENGTH = 0.65
+MIN_NUMBER_STRENGTH = 0.3
 MIN_LINE_SALIENCE = 0.2
-MIN_SINGLE_CASK_SALIENCE = 0.55
+MIN_ADDITIONAL_SALIENCE = 0.55
 # Further lines join the expression if they reach this share of the first line's salience.
 MIN_SALIENCE_SHARE = 0.45
 MAX_EXPRESSION_LINE_COUNT = 3
@@ -28,34 +29,40 @@ class AsRead:
     entry: Entry
     brand_words: tuple[Word, ...]
     """Set if the brand is not in the catalog."""
+    known_name: str
+    """The start of the expression, if it is a catalog expression or a bottler's series."""
     expression_words: tuple[Word, ...]
+    """The rest of the expression."""
 
 
-def read_bottling(label: Label, brand: BrandEntry, brand_words: tuple[Word, ...] = ()) -> AsRead:
+def read_bottling(
+    label: Label, brand: BrandEntry, listed_expression: str = "", brand_words: tuple[Word, ...] = ()
+) -> AsRead:
+    """`listed_expression` is a catalog expression that the label shows, as a miniature's does."""
     facts = label.facts
     named_words = find_brand_words(label, brand).union(brand_words)
     bottler = label.find_independent_bottler(brand, named_words)
     if bottler and not bottler.is_firm:
         bottler = None
-    if bottler:
-        named_words |= _find_name_words(label, bottler.spellings)
-    # Bottler, age and vintage identify a single cask, so small print adds only noise to its name.
-    min_salience = MIN_SINGLE_CASK_SALIENCE if bottler else MIN_LINE_SALIENCE
+    known_name = (bottler and bottler.series) or listed_expression
+    named_words |= _find_name_words(label, (known_name, *(bottler.spellings if bottler else ())))
+    # Where these already identify the bottle, small print adds only noise to its name.
+    min_salience = MIN_ADDITIONAL_SALIENCE if bottler or known_name else MIN_LINE_SALIENCE
     expression_words = _select_expression_words(label, named_words, min_salience)
-    series = bottler.series if bottler else ""
     cask_number = facts.attributes.smws_code or facts.attributes.cask_number
     entry = Entry(
         brand=brand,
-        expression=f"{series} {format_words(expression_words)}".strip(),
+        expression=f"{known_name} {format_words(expression_words)}".strip(),
         bottler=bottler.name if bottler else "",
         edition=f"Cask {cask_number}" if cask_number else (facts.old_measure or "").title(),
-        age_years=_select_number(facts.ages, brand),
-        vintage=_select_number(facts.vintages, brand),
         cask=_read_cask(label),
+        age_years=_select_number(facts.ages, brand),
+        # The Society's code names its bottling, whose label gives the date only as small print.
+        vintage=None if facts.attributes.smws_code else _select_number(facts.vintages, brand),
         abv=facts.abv,
         volume_ml=facts.volume_ml or STANDARD_VOLUME_ML,
     )
-    return AsRead(entry, brand_words, expression_words)
+    return AsRead(entry, brand_words, known_name, expression_words)
 
 
 def read_unlisted_brand(label: Label) -> AsRead | None:
@@ -63,14 +70,20 @@ def read_unlisted_brand(label: Label) -> AsRead | None:
     if label.brands and label.brands[0].strength >= CLEAR_BRAND_STRENGTH:
         return None
     bottler_words = set(label.bottler.evidence.words) if label.bottler else set()
-    lines = list(_rate_lines(label, bottler_words))
+    lines = [
+        line
+        for line in _rate_lines(label, bottler_words)
+        if any(word.text not in KNOWN_WORDS for word in line.words)
+    ]
     if not lines:
         return None
     words = _trim_line(max(lines, key=lambda line: line.prominence), bottler_words)
     for reading in label.brands:
         if reading.evidence.quality > 0.6 and find_brand_words(label, reading.brand) >= {*words}:
             return None
-    return read_bottling(label, BrandEntry(format_words(words)), words) if words else None
+    return (
+        read_bottling(label, BrandEntry(format_words(words)), brand_words=words) if words else None
+    )
 
 
 def find_brand_words(label: Label, brand: BrandEntry) -> set[Word]:
@@ -90,7 +103,7 @@ def _select_number(numbers: list[Number], brand: BrandEntry) -> int | None:
         (
             number.value
             for number in numbers
-            if number.strength >= LIKELY_STRENGTH and str(number.value) not in brand_words
+            if number.strength >= MIN_NUMBER_STRENGTH and str(number.value) not in brand_words
         ),
         None,
     )

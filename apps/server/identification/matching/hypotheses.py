@@ -17,9 +17,11 @@ from identification.matching.features.reading import rate_reading
 from identification.matching.index.catalog_index import CatalogIndex
 from identification.matching.index.entry import Entry
 from identification.matching.label.label import Label
+from identification.matching.label.label_text import SCATTERED_NAME_FACTOR
 from identification.matching.label.lines import Word
 from identification.matching.label.names import BrandReading
 from identification.matching.retrieval import retrieve_entries
+from identification.matching.vocabulary import BOILERPLATE_WORDS
 from identification.matching.words import split_name
 
 COMPARISONS = (
@@ -89,10 +91,22 @@ def _create_unlisted_hypotheses(
     yield Hypothesis(
         None, features | {"unknown_bottling": 1, "sparse_text": 1 - label.completeness}
     )
-    as_read = read_bottling(label, brand)
-    is_listed = any(entry.brand is brand and _is_listed_as(as_read, entry) for entry in entries)
+    siblings = [entry for entry in entries if entry.brand is brand]
+    as_read = read_bottling(label, brand, _find_listed_expression(label, siblings))
+    is_listed = any(_is_listed_as(as_read, entry) for entry in siblings)
     if reading.evidence.quality >= MIN_AS_READ_BRAND_QUALITY and not is_listed:
         yield Hypothesis(as_read.entry, features | rate_reading(label, as_read))
+
+
+def _find_listed_expression(label: Label, entries: list[Entry]) -> str:
+    """Return the longest expression of `entries` that the label shows in full."""
+    expressions = [
+        entry.expression
+        for entry in entries
+        if label.text.find_name(entry.expression).quality > SCATTERED_NAME_FACTOR
+        and not BOILERPLATE_WORDS.issuperset(split_name(entry.expression))
+    ]
+    return max(expressions, key=len, default="")
 
 
 def _get_release(entry: Entry) -> tuple[object, ...]:
@@ -123,5 +137,6 @@ def _is_listed_as(as_read: AsRead, entry: Entry) -> bool:
         (read.age_years, read.vintage, read.bottler)
         == (entry.age_years, entry.vintage, entry.bottler)
         and bool(read.expression or not entry.expression)
+        and (bool(read.bottler) or as_read.known_name in ("", entry.expression))
         and all(word.text in entry_letters for word in as_read.expression_words)
     )

@@ -99,10 +99,19 @@ def _read_age(line: Line, attributes: Attributes, lines: list[Line]) -> Iterator
     if is_age_numeral(line, lines):
         yield Number(value, confidence * (1 if value >= MIN_LIKELY_AGE else 0.5), True, line)
     elif len(line.words) <= 2:
-        # Ornaments are often read as one digit, and a number from 40 up is usually a strength.
-        plausibility = 0.9 if value in COMMON_AGES else 0.7 if 10 <= value < 40 else 0.3
         size_factor = min(0.3 + line.prominence + 0.4 * any(map(has_age_keyword, lines)), 1)
-        yield Number(value, plausibility * size_factor * confidence**2, False, line)
+        yield Number(
+            value, _rate_age_plausibility(value) * size_factor * confidence**2, False, line
+        )
+
+
+def _rate_age_plausibility(value: int) -> float:
+    """Ornaments are often read as one digit, and a lone number from 40 up is usually a strength."""
+    if value in COMMON_AGES:
+        return 0.9
+    if 10 <= value < 40:
+        return 0.7
+    return 0.35 if MIN_LIKELY_AGE <= value < 10 else 0.25
 
 
 def _read_numeral(line: Line) -> int | None:

@@ -58,3 +58,17 @@ def test_brand_that_the_catalog_lacks_is_read(find_best_match):
 def test_reading_that_equals_a_catalog_bottling_is_not_repeated(scan_label):
     matches = scan_label("SPRINGBANK", "AGED 15 YEARS", "SCOTCH WHISKY").matches
     assert all(match.catalog_id for match in matches)
+
+
+def test_miniature_keeps_the_name_of_the_full_bottle(find_best_match):
+    match = find_best_match("GLENMORANGIE", "QUINTA RUBAN", "14 YEARS OLD", "5cl")
+    assert (match.expression, match.volume_ml, match.catalog_id) == (
+        "14 Year Old The Quinta Ruban",
+        50,
+        None,
+    )
+
+
+def test_cask_description_is_not_the_expression(find_best_match):
+    match = find_best_match("BOWMORE", "AGED 19 YEARS", "REFILL SHERRY BUTT", "CADENHEAD")
+    assert (match.expression, match.cask) == ("19 Year Old", "Refill Sherry Butt")
