@@ -57,9 +57,11 @@ export function writeTarEntry(
   content: Uint8Array,
   modifiedAt: Date,
 ): void {
-  writeBytes(createHeader(name, content.length, modifiedAt));
-  writeBytes(content);
-  writeBytes(new Uint8Array(getPaddingSize(content.length)));
+  const header = createHeader(name, content.length, modifiedAt);
+  const entry = new Uint8Array(BLOCK_SIZE + content.length + getPaddingSize(content.length));
+  entry.set(header);
+  entry.set(content, BLOCK_SIZE);
+  writeBytes(entry);
 }
 
 export function writeTarEnd(writeBytes: WriteBytes): void {

@@ -22,7 +22,7 @@ type BackupWriterOptions = {
   reportProgress: ReportProgress;
 };
 
-/** Holds one photo in memory at a time. A photo whose file is missing is left out. */
+/** Holds one photo in memory at a time. A photo whose file is missing or empty is left out. */
 export async function writeBackup(
   { createdAt, records, valuePoints, exchangeRates }: BackupContents,
   { writeBytes, readPhoto, computeSha256, reportProgress }: BackupWriterOptions,
@@ -48,7 +48,7 @@ export async function writeBackup(
       await addJsonEntry(name, records.slice(index, index + RECORDS_PER_ENTRY));
     }
     const photo = bottle.photoPath && (await readPhoto(bottle.photoPath));
-    if (photo) await addEntry(`${PHOTOS_PREFIX}${bottle.photoPath}`, photo);
+    if (photo && photo.length > 0) await addEntry(`${PHOTOS_PREFIX}${bottle.photoPath}`, photo);
     await reportProgress((index + 1) / records.length);
   }
   writeTarEntry(writeBytes, CHECKSUMS_NAME, encoder.encode(checksums), modifiedAt);

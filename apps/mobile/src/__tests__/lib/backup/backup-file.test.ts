@@ -2,7 +2,7 @@ import { execFileSync } from "node:child_process";
 
 import { INVALID_BACKUPS } from "@dev/fakes/invalid-backups";
 import { collectBytes, createMemoryFile } from "@dev/fakes/memory-files";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { formatChecksumLine } from "@/lib/backup/backup-format";
 import { readBackup } from "@/lib/backup/read-backup";

@@ -26,6 +26,8 @@ function listPlaceholders(text, ignoredName = null) {
   return names.filter((name) => name !== ignoredName).sort();
 }
 
+const PLURAL_CATEGORIES = { ...pluralCategories, "zh-Hans": pluralCategories.zh };
+
 const english = new Map(flattenMessages(MESSAGES.en));
 
 describe.each(LANGUAGE_CODES)("%s", (language) => {
@@ -37,7 +39,7 @@ describe.each(LANGUAGE_CODES)("%s", (language) => {
   });
 
   test("has exactly its CLDR plural forms wherever English has a plural", () => {
-    const categories = pluralCategories[language.split("-")[0]].cardinal;
+    const categories = PLURAL_CATEGORIES[language].cardinal;
 
     for (const [key, message] of sharedMessages) {
       const expected = typeof english.get(key) === "string" ? [null] : categories;
