@@ -12,8 +12,9 @@ from identification.matching.as_read import (
 from identification.matching.details import complete_entry
 from identification.matching.features import expression, numbers, release
 from identification.matching.features.brand import compare_brand
-from identification.matching.features.candidate import Features, create_candidate
+from identification.matching.features.candidate import Candidate, Features, create_candidate
 from identification.matching.features.reading import rate_reading
+from identification.matching.features.siblings import compare_siblings
 from identification.matching.index.catalog_index import CatalogIndex
 from identification.matching.index.entry import Entry
 from identification.matching.label.label import Label
@@ -38,8 +39,6 @@ COMPARISONS = (
     release.compare_edition,
 )
 MIDDLE_PRIOR = 3
-# With one of these features, an era or batch variant may outrank its standard release.
-VARIANT_EVIDENCE = {"edition_equal", "era_equal", "rare_abv_equal"}
 MAX_AS_READ_BRAND_COUNT = 2
 MIN_AS_READ_BRAND_QUALITY = 0.5
 MIN_RIVAL_STRENGTH_SHARE = 0.75
@@ -66,20 +65,28 @@ def create_hypotheses(label: Label, index: CatalogIndex) -> list[Hypothesis]:
 
 
 def _create_catalog_hypotheses(label: Label, entries: list[Entry]) -> Iterator[Hypothesis]:
-    standard_releases = {_get_release(entry) for entry in entries if not entry.edition}
     for brand in dict.fromkeys(entry.brand for entry in entries):
         brand_words = find_brand_words(label, brand)
         brand_features = compare_brand(label, brand, brand_words)
-        for entry in (entry for entry in entries if entry.brand is brand):
-            candidate = create_candidate(label, entry, brand_words)
-            features = brand_features | {"prior": entry.prior - MIDDLE_PRIOR}
-            for compare in COMPARISONS:
-                features |= compare(candidate)
-            is_variant = entry.edition and _get_release(entry) in standard_releases
-            if is_variant and VARIANT_EVIDENCE.isdisjoint(features):
-                features["variant_unread"] = 1
+        siblings = [
+            _compare_entry(label, entry, brand_words) for entry in entries if entry.brand is brand
+        ]
+        for candidate, own_features in siblings:
+            features = brand_features | own_features
+            features |= compare_siblings(candidate, own_features, siblings)
+            entry = candidate.entry
             is_contradicted = "contradiction" in features
             yield Hypothesis(entry if is_contradicted else complete_entry(label, entry), features)
+
+
+def _compare_entry(
+    label: Label, entry: Entry, brand_words: set[Word]
+) -> tuple[Candidate, Features]:
+    candidate = create_candidate(label, entry, brand_words)
+    features = {"prior": entry.prior - MIDDLE_PRIOR, "share_of_brand": entry.share_of_brand}
+    for compare in COMPARISONS:
+        features |= compare(candidate)
+    return candidate, features
 
 
 def _create_unlisted_hypotheses(
@@ -107,10 +114,6 @@ def _find_listed_expression(label: Label, entries: list[Entry]) -> str:
         and not BOILERPLATE_WORDS.issuperset(split_name(entry.expression))
     ]
     return max(expressions, key=len, default="")
-
-
-def _get_release(entry: Entry) -> tuple[object, ...]:
-    return entry.brand.name, entry.expression, entry.age_years, entry.vintage, entry.bottler
 
 
 def _select_distinct_brands(label: Label) -> list[BrandReading]:

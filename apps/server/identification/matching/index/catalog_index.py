@@ -19,8 +19,9 @@ from identification.matching.words import split_name
 
 _TEXT_FIELDS = ("id", "expression", "aliases", "bottler", "edition", "cask")
 _NUMBER_FIELDS = ("brand_id", "age_years", "vintage", "abv", "volume_ml", "prior")
-# Imported bottlings have this prior. Word weights ignore them, so an import cannot shift a ranking.
+# Imported bottlings have this prior. Statistics ignore them, so an import does not shift rankings.
 _RAREST_PRIOR = 1
+_COUNT_RATIO_PER_PRIOR = 4.0
 
 Texts = tuple[str, str, tuple[str, ...], str, str, str]
 
@@ -46,6 +47,7 @@ class CatalogIndex:
     abvs: NDArray[np.float64]
     volumes: NDArray[np.int16]
     priors: NDArray[np.int8]
+    shares_of_brand: NDArray[np.float32]
     word_counts: NDArray[np.int16]
 
     def __len__(self) -> int:
@@ -60,6 +62,7 @@ class CatalogIndex:
             abv=float(self.abvs[row]) or None,
             volume_ml=int(self.volumes[row]),
             prior=int(self.priors[row]),
+            share_of_brand=float(self.shares_of_brand[row]),
         )
 
 
@@ -94,8 +97,17 @@ def build_index(version: int) -> CatalogIndex:
         abvs=numbers["abv"].copy(),
         volumes=numbers["volume_ml"].astype(np.int16),
         priors=priors,
+        shares_of_brand=_compute_shares_of_brand(brand_indexes, priors),
         word_counts=word_counts,
     )
+
+
+def _compute_shares_of_brand(
+    brand_indexes: NDArray[np.int32], priors: NDArray[np.int8]
+) -> NDArray[np.float32]:
+    counts = np.power(_COUNT_RATIO_PER_PRIOR, priors)
+    totals = np.bincount(brand_indexes, counts * (priors > _RAREST_PRIOR))
+    return (counts / np.maximum(totals[brand_indexes], counts)).astype(np.float32)
 
 
 def _read_bottlings() -> tuple[tuple[Texts, ...], dict[str, NDArray[np.float64]]]:

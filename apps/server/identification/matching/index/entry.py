@@ -40,3 +40,5 @@ class Entry:
     abv: float | None = None
     volume_ml: int | None = None
     prior: int = 0
+    share_of_brand: float = 0
+    """The estimated share of the brand's bottles in circulation."""

@@ -25,6 +25,8 @@ def catalog(db):
     create_bottling("Benromach", age_years=10, prior=4)
     create_bottling("Bowmore", age_years=12, prior=5)
     create_bottling("Bowmore", vintage=1996, age_years=21, bottler="Signatory", prior=1)
+    create_bottling("Compass Box", expression="The Peat Monster", prior=4)
+    create_bottling("Compass Box", expression="The Peat Monster Arcana", prior=2)
     create_bottling("Glenfarclas", expression="105", abv=60, prior=4)
     create_bottling("Glenlivet", age_years=12, prior=5)
     create_bottling("Glenmorangie", expression="The Original", age_years=10, prior=5)

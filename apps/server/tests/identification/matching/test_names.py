@@ -63,3 +63,8 @@ def test_rye_outranks_the_bourbon_with_the_same_label(find_best_match):
 def test_slogan_does_not_displace_the_catalog_bottling(find_best_match):
     match = find_best_match("ARDBEG", "The Ultimate", "NON CHILL-FILTERED", "TEN YEARS OLD")
     assert match.catalog_id == "ardbeg-10-year-old"
+
+
+def test_longer_name_outranks_the_name_that_it_extends(find_best_match):
+    match = find_best_match("COMPASS BOX", "THE PEAT MONSTER", "ARCANA")
+    assert match.expression == "The Peat Monster Arcana"
