@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { createStore } from "zustand";
 
+import { SORT_ORDERS } from "@/lib/collection/collection-sort";
 import { getDefaultLanguage, LANGUAGE_CODES } from "@/lib/i18n/languages";
 import { DISPLAY_CURRENCIES, getDefaultCurrency } from "@/lib/money/currencies";
 import { parseStoredValue } from "@/lib/storage/stored-value";
@@ -11,7 +12,7 @@ const settingsSchema = z.object({
   language: z.enum(LANGUAGE_CODES),
   currency: z.enum(DISPLAY_CURRENCIES),
   adConsent: z.boolean().nullable(),
-  collectionSort: z.enum(["dateAdded", "value", "name"]),
+  collectionSort: z.enum(SORT_ORDERS),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;
