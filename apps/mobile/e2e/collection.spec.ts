@@ -1,5 +1,5 @@
 import { expect, test } from "./helpers/app";
-import { createCameraOptions } from "./helpers/camera";
+import { createCameraOptions, waitForCameraFrame } from "./helpers/camera";
 import { getRow, openWithSamples, swipeRow } from "./helpers/collection";
 
 test.use(createCameraOptions("springbank-15"));
@@ -17,8 +17,9 @@ function listStoredKeys(page, part) {
 
 test("a scanned bottle survives a restart, reopens and can be deleted", async ({ app, page }) => {
   await app.open("/");
+  await waitForCameraFrame(page);
   await pressButton(page, "Take photo");
-  await expect(page.getByText(/sales? · last 24 months/)).toBeVisible();
+  await expect(page.getByText(/sales? · last 24 months/)).toBeVisible({ timeout: 30_000 });
   await page.getByRole("button", { name: "Save to collection" }).dblclick();
   await expect(page.getByText("Saved to your collection")).toBeVisible();
   await page.getByRole("textbox", { name: "Notes" }).pressSequentially("Top shelf");

@@ -91,6 +91,18 @@ describe("editing", () => {
     expect(screen.queryByText(/Couldn't save that/)).toBeNull();
   });
 
+  test("a write that fails after leaving the screen is shown", async () => {
+    const { services } = await renderBottle();
+    const write = { reject: null };
+    services.storage.setItem = () => new Promise((_resolve, reject) => (write.reject = reject));
+    await typeText("Notes", "Top shelf");
+    await pressButton("Back");
+
+    await act(async () => write.reject(new Error("Injected write failure")));
+
+    expect(screen.getByText(/Couldn't save that/)).toBeOnTheScreen();
+  });
+
   test.each([
     [1, "Decrease quantity"],
     [99, "Increase quantity"],

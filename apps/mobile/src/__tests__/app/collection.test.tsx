@@ -133,6 +133,16 @@ describe("the total", () => {
   });
 });
 
+test("a launch while offline records no value point", async () => {
+  const { services } = await renderCollection([SPRINGBANK], {
+    connectivity: createFakeConnectivity(false),
+  });
+
+  expect(await services.storage.getAllKeys()).not.toContainEqual(
+    expect.stringContaining(":value-point:"),
+  );
+});
+
 describe("the list", () => {
   test("the empty state's button opens Scan", async () => {
     await renderCollection([]);
@@ -307,6 +317,20 @@ describe("Refresh all", () => {
 });
 
 describe("storage errors", () => {
+  test("a failed save is shown and can be repeated", async () => {
+    const { storage } = createCollectionServices([]);
+    const { services } = await renderApp({ services: { storage: failBottleWrites(storage) } });
+    await pressButton("Choose from gallery");
+    await screen.findByText("View auction listings");
+    await pressButton("Save to collection");
+    expect(screen.getByText(/Couldn't save that/)).toBeOnTheScreen();
+
+    services.storage.setItem = storage.setItem;
+    await pressButton("Save to collection");
+
+    expect(await screen.findByText("Saved to your collection")).toBeOnTheScreen();
+  });
+
   test("an unreadable bottle is reported beside the others", async () => {
     const services = createCollectionServices([SPRINGBANK]);
     await services.storage.setItem(getBottleKey("truncated"), '{"bottle":');

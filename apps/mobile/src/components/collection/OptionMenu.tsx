@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Menu } from "react-native-paper";
 
@@ -28,9 +28,15 @@ export function OptionMenu<Value extends string>({
   value,
   onChange,
 }: OptionMenuProps<Value>) {
-  const { colors } = useAppTheme();
+  const { colors, dark } = useAppTheme();
   const { t } = useLocalizer();
   const [isOpen, setIsOpen] = useState(false);
+  // Menu drops its Back button listener whenever this callback changes.
+  const closeMenu = useCallback(() => setIsOpen(false), []);
+  const menuColors = {
+    backgroundColor: dark ? colors.surfaceVariant : colors.surface,
+    borderColor: colors.outlineVariant,
+  };
 
   function renderOption(option: { value: Value; label: string }) {
     const isSelected = option.value === value;
@@ -40,7 +46,7 @@ export function OptionMenu<Value extends string>({
         role="radio"
         aria-checked={isSelected}
         onPress={() => {
-          setIsOpen(false);
+          closeMenu();
           onChange(option.value);
         }}
         style={styles.option}
@@ -75,8 +81,8 @@ export function OptionMenu<Value extends string>({
             anchorPosition="bottom"
             overlayAccessibilityLabel={t("common.close")}
             keyboardShouldPersistTaps="handled"
-            onDismiss={() => setIsOpen(false)}
-            contentStyle={[styles.menu, { borderColor: colors.outlineVariant }]}
+            onDismiss={closeMenu}
+            contentStyle={[styles.menu, menuColors]}
           >
             {options.map(renderOption)}
           </Menu>
