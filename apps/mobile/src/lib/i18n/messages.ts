@@ -1,10 +1,6 @@
 import ar from "./locales/ar.json";
 import de from "./locales/de.json";
-import collection from "./locales/en/collection.json";
-import common from "./locales/en/common.json";
-import pro from "./locales/en/pro.json";
-import scan from "./locales/en/scan.json";
-import settings from "./locales/en/settings.json";
+import en from "./locales/en.json";
 import es from "./locales/es.json";
 import fr from "./locales/fr.json";
 import he from "./locales/he.json";
@@ -14,8 +10,6 @@ import ko from "./locales/ko.json";
 import nl from "./locales/nl.json";
 import pt from "./locales/pt.json";
 import zhHans from "./locales/zh-Hans.json";
-
-const en = { ...common, ...scan, ...collection, ...pro, ...settings };
 
 export const MESSAGES = { en, de, fr, es, it, pt, nl, ja, ko, "zh-Hans": zhHans, ar, he };
 
