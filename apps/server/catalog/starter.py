@@ -8,7 +8,6 @@ from django.db import transaction
 
 from catalog.data_files import DATA_DIRECTORY
 from catalog.models import Bottling, BottlingAlias, Brand, CatalogRevision
-from catalog.naming import get_full_name
 from catalog.released_ids import read_replacements
 from catalog.resolution import BottlingResolver
 from catalog.selectors import get_bottling
@@ -86,7 +85,7 @@ def _merge_imported_bottlings() -> int:
     resolver = BottlingResolver(can_create=False)
     merged_count = 0
     for bottling in imported.iterator():
-        starter_id = resolver.find_starter_id(get_full_name(bottling), bottling.abv)
+        starter_id = resolver.find_starter_id(bottling)
         if starter_id and starter_id != bottling.id:
             merge_bottlings(bottling.id, starter_id)
             merged_count += 1

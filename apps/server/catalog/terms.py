@@ -21,7 +21,7 @@ def _build_word_set(words: str) -> frozenset[str]:
 _FILLER_WORDS = _build_word_set(
     """a an and the of in by from for with de du la ex no nr number release bottling
     bottled bottle whisky whiskey whiskie distilled distilling vintage aged year
-    annual yo yr pet nas official ob proof s"""
+    annual yo yr pet nas official ob proof abv s"""
 )
 _CASK_WORDS = _build_word_set("cask barrel oak wood finish matured hogshead butt")
 STYLE_TERMS = _build_word_set("malt grain blend potstill")

@@ -8,7 +8,10 @@ _BATCH_PATTERN = re.compile(
     r"(?P<small>small[ -]*)?batch[\s:]*(?P<marker>(?:n[o°]|nr|number)\b[.:]?\s*#?|no(?=\d)|#)?\s*"
     r"(?P<code>[a-z]{0,3}\d{1,6}[a-z]?(?:[-./]\d{1,4}[a-z]?)*)(?![a-z\d])"
 )
-_DATED_BATCH_PATTERN = re.compile(r"#(?P<code>20\d\d-(?:0\d|[a-z]{2}))\b")
+_DATED_BATCH_PATTERN = re.compile(
+    r"(?:batch ?)?(?:#|\b(?=20(?:1[3-9]|[2-9]\d)-0[1-6](?![-./]\d)))"
+    r"(?P<code>20\d\d-(?:0\d|[a-z]{2}))\b"
+)
 _YEAR_PATTERN = re.compile(r"(?:19|20)\d\d")
 
 

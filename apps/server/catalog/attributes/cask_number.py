@@ -10,7 +10,8 @@ _NUMBER_MARKER = r"(?:(?:n[o°]s?|nr|number|ref)[.:]*\s*#?|#)"
 
 _BOTTLE_NUMBER_PATTERN = re.compile(
     rf"\b(?:bottle|decanter)\s*{_NUMBER_MARKER}\s*\d+(?:\s*(?:of|/)\s*\d[\d,]*)?"
-    r"|\b(?:bottle\s*)?(?:one|\d+) of (?:only )?\d[\d,]*(?: bottles)?\b|\bbottle \d+(?:/\d+)?\b"
+    r"|\b(?:bottle\s*)?(?:one|\d+) of (?:only )?\d[\d,]*(?: bottles)?\b"
+    r"|\bbottle (?!(?:19|20)\d\d(?![\d/]))\d+(?:/\d+)?\b(?![.,]\d|[ -]?(?:y|c?l|ml|%))"
 )
 # A vatting of several casks is identified by the first.
 _FURTHER_CODES = r"(?:(?:, | ?[&+] ?)#?(?!(?:19|20)\d\d\b)\d{3,9}(?![\d.]| ?(?:ml|bottles)))*"

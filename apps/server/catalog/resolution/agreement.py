@@ -1,8 +1,12 @@
 """Rules for whether a title and a starter bottling agree, one attribute at a time."""
 
+import re
+
+from catalog.models import PRIOR_RANGE
 from catalog.resolution.starter_entry import StarterEntry
 from catalog.resolution.title import Title
 from catalog.terms import (
+    AMERICAN_COUNTRY,
     CASK_STRENGTH,
     FEIS_ILE,
     LIMITED,
@@ -20,6 +24,8 @@ MIN_UNCHILLFILTERED_ABV = 46
 MAX_LIMITED_RELEASE_PRIOR = 3
 MAX_ONE_OFF_PRIOR = 2
 MIN_ONE_OFF_ABV = 47
+# A constant, because a limit relative to today would move sales when a file is imported again.
+MIN_CURRENT_BOTTLING_YEAR = 2020
 # An entry's facts can explain these terms, though its names lack them.
 CONDITIONAL_TERMS = frozenset({CASK_STRENGTH, FEIS_ILE, LIMITED, UNCHILLFILTERED})
 
@@ -47,7 +53,9 @@ def is_one_off(entry: StarterEntry) -> bool:
     """
     abv = entry.bottling.abv or 0.0
     is_rare = entry.bottling.prior <= MAX_ONE_OFF_PRIOR
-    return is_rare and abv > MIN_ONE_OFF_ABV and abv % 0.5 != 0
+    # A whole number of US proof is a multiple of 0.5% ABV.
+    round_abv_step = 0.5 if entry.bottling.brand.country == AMERICAN_COUNTRY else 1
+    return is_rare and abv > MIN_ONE_OFF_ABV and abv % round_abv_step != 0
 
 
 def agrees_in_style(title: Title, entry: StarterEntry) -> bool:
@@ -62,8 +70,21 @@ def explains_terms(title: Title, entry: StarterEntry) -> bool:
     is_special_release = SPECIAL_RELEASE in title.identity.terms.descriptive
     if is_special_release and entry.bottling.prior > MAX_LIMITED_RELEASE_PRIOR:
         return False
+    if _has_obsolete_wording(title, entry):
+        return False
     unexplained = title.identity.terms.distinctive - entry.allowed_terms
     return all(_is_implied_by_facts(term, entry) for term in unexplained)
+
+
+def _has_obsolete_wording(title: Title, entry: StarterEntry) -> bool:
+    """Return True for "Pure Malt" against a core release: Scotch rules banned it in 2009."""
+    identity = title.identity
+    return (
+        "pure" in identity.terms.descriptive - entry.identity.terms.descriptive
+        and title.brand.country == "Scotland"
+        and not (identity.era or identity.years)
+        and entry.bottling.prior > MAX_LIMITED_RELEASE_PRIOR
+    )
 
 
 def _is_implied_by_facts(term: str, entry: StarterEntry) -> bool:
@@ -82,15 +103,26 @@ def _is_implied_by_facts(term: str, entry: StarterEntry) -> bool:
     return False
 
 
+def agrees_in_size(title: Title, entry: StarterEntry, is_only_size: bool) -> bool:
+    """A title without a size is a full bottle, unless the release has only another size."""
+    is_same_size = title.identity.volume_ml == entry.identity.volume_ml
+    return is_same_size or (is_only_size and not title.has_stated_size)
+
+
 def agrees_in_release(title: Title, entry: StarterEntry) -> bool:
-    """Return whether size, era, batch and cask number are the same, stated or not."""
+    """Return whether era, batch and cask number are the same, stated or not."""
     stated, known = title.identity, entry.identity
     return (
-        stated.volume_ml == known.volume_ml
-        and (stated.era == known.era or is_bottled_in_era(title, entry))
-        and stated.batch == known.batch
+        (stated.era == known.era or is_bottled_in_era(title, entry))
+        and (stated.batch == known.batch or _is_named_batch(entry))
         and stated.cask_number == known.cask_number
     )
+
+
+def _is_named_batch(entry: StarterEntry) -> bool:
+    """Return True for "The Lumberyard Batch", to which a batch code adds nothing."""
+    name = entry.bottling.expression
+    return name.endswith(" Batch") and "Small" not in name and not entry.identity.batch
 
 
 def is_bottled_in_era(title: Title, entry: StarterEntry) -> bool:
@@ -99,6 +131,21 @@ def is_bottled_in_era(title: Title, entry: StarterEntry) -> bool:
     if year is None or title.attributes.vintage or title.identity.era:
         return False
     return entry.identity.era == f"{year // 10}0s"
+
+
+def is_current_bottling(title: Title, entry: StarterEntry) -> bool:
+    """Return whether the title only dates a recent bottle of a regular release: "bottled 2023"."""
+    year = title.attributes.bottling_year or 0
+    source = title.attributes.sources.get("bottling_year", "").lower()
+    return (
+        year >= MIN_CURRENT_BOTTLING_YEAR
+        and title.identity.years == {year}
+        and not re.search("release|edition", f"{source} {title.name.lower()}")
+        and not entry.identity.years
+        and entry.bottling.prior > MAX_ONE_OFF_PRIOR
+        # Without an ABV the entry stands for batches, which their year tells apart.
+        and (entry.bottling.abv is not None or entry.bottling.prior == PRIOR_RANGE[1])
+    )
 
 
 def agrees_in_years(title: Title, entry: StarterEntry) -> bool:
@@ -127,7 +174,9 @@ def _has_only_one_date(title: Title, entry: StarterEntry) -> bool:
     """Return whether an entry without years can only be from the year that the title states."""
     bottling = entry.bottling
     is_named = bool(entry.identity.terms.distinctive)
-    if is_one_off(entry):
+    # Several vintages of one name can share a strength such as 53.5%, but hardly 53.7%.
+    may_have_other_vintages = title.has_leading_year and (bottling.abv or 0) % 0.5 == 0
+    if is_one_off(entry) and not may_have_other_vintages:
         # "Dailuaine 1980 34 Year Old Cask Strength" is the only Dailuaine 34 of its kind.
         is_cask_strength = CASK_STRENGTH in title.identity.terms.distinctive
         return is_named or is_cask_strength or not title.attributes.vintage

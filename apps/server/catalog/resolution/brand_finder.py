@@ -19,7 +19,7 @@ _UNDISCLOSED_PATTERN = re.compile(
     r"(?:an? )?(?:(?:secret|unnamed) )?(?P<region>speyside|islay|orkney|highland|lowland)"
     r"(?: single malt| distillery)?(?= [\d(])"
 )
-_LIST_SEPARATOR_PATTERN = re.compile(r"(?:&|\+|\band) *(?:the *)?$", re.IGNORECASE)
+_LIST_SEPARATOR_PATTERN = re.compile(r"(?:&|\+|\b(?:and|with|plus)) *(?:the *)?$", re.IGNORECASE)
 _CASK_SOURCE_PATTERN = re.compile(r" (?:(?:casks?|barrels?)(?: finish|$)|finish)")
 
 
@@ -95,7 +95,7 @@ class BrandFinder:
 def _split_at_brand(title: str, mentions: list[BrandMention]) -> list[BrandedTitle]:
     first, *others = mentions
     others = [other for other in others if SUBTITLE_SEPARATOR not in title[: other.start]]
-    if any(_is_second_bottle(title, other) for other in others):
+    if any(_is_second_bottle(title, first, other) for other in others):
         raise SkippedLotError(SkipReason.MULTIPLE_BOTTLES)
     brands = [first.brand]
     # "Suntory Yamazaki" is a Yamazaki, unless the parent has the name: "Loch Lomond Inchmoan".
@@ -135,12 +135,21 @@ def _names_cask(folded_title: str, mention: BrandMention) -> bool:
     )
 
 
-def _is_second_bottle(title: str, mention: BrandMention) -> bool:
-    """Return whether the brand is listed, as in "Ardbeg 10 & Laphroaig 10"."""
-    if not _LIST_SEPARATOR_PATTERN.search(title, 0, mention.start):
+def _is_second_bottle(title: str, first: BrandMention, mention: BrandMention) -> bool:
+    """Return whether `mention` starts another item: "Ardbeg 10 & Oban", "Ardbeg-1975 Oban-1977"."""
+    if _LIST_SEPARATOR_PATTERN.search(title, 0, mention.start):
+        bottler_source = parse_attributes(title).sources.get("bottler", "")
+        return title[mention.start : mention.end] not in bottler_source
+    before, after = title[first.end : mention.start], title[mention.end :]
+    earlier, later = parse_attributes(before), parse_attributes(after)
+    if earlier.age_years and later.age_years:
+        return True
+    if earlier.vintage and after.startswith(f"-{later.vintage}"):
+        return True
+    # A comma also precedes an owner or an origin, but no name of a release follows those.
+    if not before.rstrip().endswith((",", ";")) or _is_parent(mention.brand, first.brand):
         return False
-    bottler_source = parse_attributes(title).sources.get("bottler", "")
-    return title[mention.start : mention.end] not in bottler_source
+    return _has_own_words(after.partition(",")[0], mention.brand)
 
 
 def _is_parent(parent: Brand, brand: Brand) -> bool:

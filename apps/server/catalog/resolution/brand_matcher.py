@@ -1,20 +1,23 @@
 """Matches a title against the starter bottlings of its brand."""
 
+import re
 from collections import defaultdict
 from collections.abc import Sequence
 
 from catalog.models import Bottling
 from catalog.resolution import agreement
-from catalog.resolution.candidates import Candidate, build_candidate
+from catalog.resolution.candidates import COMMON_TERMS, Candidate, build_candidate
 from catalog.resolution.outcomes import SkippedLotError, SkipReason
 from catalog.resolution.spelling import SpellingCorrector
 from catalog.resolution.starter_entry import StarterEntry, build_starter_entry
 from catalog.resolution.title import Title
-from catalog.terms import CASK_STRENGTH
-from catalog.text import normalize_text
+from catalog.terms import CASK_STRENGTH, build_terms
+from catalog.text import normalize_text, tokenize_text
 
 MIN_CORE_RANGE_PRIOR = 3
 MIN_DEFAULT_RELEASE_PRIOR = 4
+
+_LIST_SEPARATOR_PATTERN = re.compile(r"[&+]|,(?= *[a-z])| and ", re.IGNORECASE)
 
 
 class BrandMatcher:
@@ -36,6 +39,11 @@ class BrandMatcher:
         self._shared_terms_by_age = {
             age_years: _find_shared_terms(entries)
             for age_years, entries in self._official_entries_by_age.items()
+        }
+        self._proper_names = {
+            entry.identity.terms.distinctive
+            for entry in self._entries_by_bottler[None]
+            if entry.identity.terms.distinctive - COMMON_TERMS
         }
         current = [entry for entry in self._entries_by_bottler[None] if not entry.bottling.edition]
         is_only_release = len(current) == 1 and current[0].bottling.prior >= MIN_CORE_RANGE_PRIOR
@@ -59,7 +67,19 @@ class BrandMatcher:
         if identity.terms.distinctive or identity.age_years or identity.years or identity.bottler:
             return None
         rules = (agreement.agrees_in_release, agreement.agrees_in_abv, agreement.agrees_in_style)
-        return entry if all(rule(title, entry) for rule in rules) else None
+        is_same_size = agreement.agrees_in_size(title, entry, is_only_size=False)
+        return entry if is_same_size and all(rule(title, entry) for rule in rules) else None
+
+    def lists_several_releases(self, title: Title) -> bool:
+        """Return True for "Uigeadail & Corryvreckan" and "10 Year Old + Uigeadail"."""
+        parts = _LIST_SEPARATOR_PATTERN.split(title.name)
+        if len(parts) == 1 or title.identity.bottler or title.identity.cask_number:
+            return False
+        names = {
+            build_terms(tokenize_text(part), title.brand.country).distinctive for part in parts
+        }
+        has_bare_age = title.identity.age_years and frozenset() in names and "," not in title.name
+        return len(names & self._proper_names) + bool(has_bare_age) > 1
 
     def check_unambiguous(self, title: Title, candidates: list[Candidate]) -> None:
         """Raise SkippedLotError if an unmatched title leaves out what tells entries apart."""

@@ -62,12 +62,18 @@ def select_match(title: Title, candidates: list[Candidate]) -> StarterEntry | No
 
 def agrees_apart_from_abv(title: Title, candidate: Candidate, candidates: list[Candidate]) -> bool:
     entry = candidate.entry
+    has_proper_name = bool(title.identity.terms.distinctive - COMMON_TERMS)
+    is_only_size = has_proper_name and len(candidates) == 1
+    if not agreement.agrees_in_size(title, entry, is_only_size):
+        return False
     if not agreement.agrees_in_release(title, entry):
         return False
-    has_proper_name = bool(title.identity.terms.distinctive - COMMON_TERMS)
     if candidate.is_age_omitted and not (has_proper_name or entry.identity.cask_number):
         return False
     if agreement.agrees_in_years(title, entry):
+        return True
+    has_dated_release = any(other.entry.identity.years for other in candidates)
+    if agreement.is_current_bottling(title, entry) and not has_dated_release:
         return True
     # "Ardbeg Galileo" needs no vintage, because the name has only one.
     is_only_vintage = len(candidates) == 1 and entry.bottling.vintage is not None

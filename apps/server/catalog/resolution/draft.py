@@ -3,7 +3,7 @@
 from dataclasses import dataclass, replace
 
 from catalog.attributes.bottler import is_retailer
-from catalog.identity import Identity, append_abv_to_id, build_catalog_id
+from catalog.identity import Identity, build_catalog_id
 from catalog.models import Bottling
 from catalog.resolution.candidates import Candidate, agrees_apart_from_abv
 from catalog.resolution.display_name import clean_name
@@ -28,6 +28,7 @@ class Draft:
     """The starter bottling of which this is another size, era, batch or strength."""
     abv: float | None
     is_strength_variant: bool
+    """Whether a starter bottling differs from this one in ABV alone."""
 
 
 def build_draft(title: Title, candidates: list[Candidate]) -> Draft:
@@ -35,18 +36,11 @@ def build_draft(title: Title, candidates: list[Candidate]) -> Draft:
     if base and title.identity.age_years is None:
         title = replace(title, identity=replace(title.identity, age_years=base.identity.age_years))
     catalog_id = build_catalog_id(_reduce_identity(title, base))
-    abv = round(title.abv_options[0], 2) if len(title.abv_options) == 1 else None
-    draft = Draft(catalog_id, title, base, abv, is_strength_variant=False)
-    if any(agrees_apart_from_abv(title, candidate, candidates) for candidate in candidates):
-        return build_strength_variant(draft)
-    return draft
-
-
-def build_strength_variant(draft: Draft) -> Draft:
-    if draft.abv is None:
-        return draft
-    catalog_id = append_abv_to_id(draft.catalog_id, draft.abv)
-    return replace(draft, catalog_id=catalog_id, is_strength_variant=True)
+    abv = _get_abv(title)
+    is_strength_variant = abv is not None and any(
+        agrees_apart_from_abv(title, candidate, candidates) for candidate in candidates
+    )
+    return Draft(catalog_id, title, base, abv, is_strength_variant)
 
 
 def build_bottling(draft: Draft) -> Bottling:
@@ -60,13 +54,23 @@ def build_bottling(draft: Draft) -> Bottling:
         age_years=title.identity.age_years,
         vintage=vintage,
         bottler=title.identity.bottler or "",
-        edition=_format_edition(draft, vintage),
+        edition=_format_edition(title, vintage),
         cask=clean_name(title.cask, title.brand.country),
         abv=draft.abv,
         volume_ml=title.identity.volume_ml,
         origin=Bottling.Origin.IMPORTED,
         prior=IMPORTED_PRIOR,
     )
+
+
+def _get_abv(title: Title) -> float | None:
+    """Return the stated ABV as a label prints it: 58.65% is 58.6%, and 80° proof is 46%."""
+    if len(title.abv_options) != 1:
+        return None
+    sources = title.attributes.sources
+    if title.attributes.is_british_proof and sources["abv"] == sources["proof"]:
+        return round(title.abv_options[0], 0)
+    return round(title.abv_options[0] * 100) // 10 / 10
 
 
 def _find_base(title: Title, candidates: list[Candidate]) -> StarterEntry | None:
@@ -120,8 +124,8 @@ def _format_expression(title: Title, base: StarterEntry | None) -> str:
     return " ".join(filter(None, parts))
 
 
-def _format_edition(draft: Draft, vintage: int | None) -> str:
-    identity, attributes = draft.title.identity, draft.title.attributes
+def _format_edition(title: Title, vintage: int | None) -> str:
+    identity, attributes = title.identity, title.attributes
     release_year = attributes.bottling_year if attributes.bottling_year in identity.years else None
     is_year_implied = vintage and (identity.age_years or identity.cask_number)
     parts = (
@@ -131,6 +135,5 @@ def _format_edition(draft: Draft, vintage: int | None) -> str:
         identity.era,
         identity.batch and f"Batch {identity.batch}",
         identity.cask_number and f"Cask No. {identity.cask_number}",
-        draft.is_strength_variant and f"{draft.abv:g}%",
     )
     return ", ".join(str(part) for part in parts if part)

@@ -1,13 +1,9 @@
-from collections import defaultdict
-
 from django.db import transaction
 
-from catalog.identity import ABV_ID_SEPARATOR
 from catalog.models import Bottling
-from catalog.resolution.agreement import is_compatible_abv
-from catalog.resolution.draft import Draft, build_bottling, build_strength_variant
-from catalog.resolution.outcomes import SkippedLotError, SkipReason
+from catalog.resolution.draft import Draft, build_bottling
 from catalog.services import create_catalog_revision
+from catalog.strength_variants import build_variant, build_variant_id, parse_plain_id
 
 
 class ImportedIndex:
@@ -15,40 +11,43 @@ class ImportedIndex:
 
     def __init__(self) -> None:
         self._abv_by_id: dict[str, float | None] = {}
-        self._variant_ids_by_id: dict[str, list[str]] = defaultdict(list)
+        self._ids_with_variants: set[str] = set()
         self._unsaved_bottlings: dict[str, Bottling] = {}
         self._unsaved_abvs: dict[str, float] = {}
 
+    def __contains__(self, catalog_id: str) -> bool:
+        return catalog_id in self._abv_by_id
+
     def add_id(self, catalog_id: str, abv: float | None) -> None:
         self._abv_by_id[catalog_id] = abv
-        plain_id, separator, _ = catalog_id.rpartition(ABV_ID_SEPARATOR)
-        if separator:
-            self._variant_ids_by_id[plain_id].append(catalog_id)
+        if plain_id := parse_plain_id(catalog_id):
+            self._ids_with_variants.add(plain_id)
 
-    def find_id(self, draft: Draft) -> str | None:
-        """Return the bottling with the draft's identity and strength."""
-        if draft.catalog_id not in self._abv_by_id:
-            return None
-        catalog_ids = [draft.catalog_id, *self._variant_ids_by_id.get(draft.catalog_id, [])]
-        if draft.abv is None and len(catalog_ids) > 1:
-            raise SkippedLotError(SkipReason.AMBIGUOUS)
-        for catalog_id in catalog_ids:
-            abv = self._abv_by_id[catalog_id]
-            if abv is None or draft.abv is None or is_compatible_abv(abv, draft.abv):
-                return catalog_id
-        return None
+    def select_id(self, draft: Draft) -> str:
+        """Return the plain id or the variant id of `draft`. The bottling may not exist yet."""
+        variant_id = build_variant_id(draft.catalog_id, draft.abv)
+        if draft.is_strength_variant or variant_id in self:
+            return variant_id
+        if draft.catalog_id not in self:
+            return variant_id if draft.catalog_id in self._ids_with_variants else draft.catalog_id
+        abv = self._abv_by_id[draft.catalog_id]
+        return variant_id if abv and draft.abv and abv != draft.abv else draft.catalog_id
+
+    def find_unsplit_ids(self) -> set[str]:
+        """Return the plain ids that are still in use although they have a variant."""
+        return self._ids_with_variants & self._abv_by_id.keys()
 
     def record_abv(self, catalog_id: str, abv: float | None) -> None:
         """Store the first stated strength, so that a sister cask does not join this bottling."""
         if abv is not None and self._abv_by_id[catalog_id] is None:
             self._abv_by_id[catalog_id] = self._unsaved_abvs[catalog_id] = abv
 
-    def create_bottling(self, draft: Draft) -> str:
-        if draft.catalog_id in self._abv_by_id:
-            draft = build_strength_variant(draft)
-        self._unsaved_bottlings[draft.catalog_id] = build_bottling(draft)
-        self.add_id(draft.catalog_id, draft.abv)
-        return draft.catalog_id
+    def create_bottling(self, draft: Draft, catalog_id: str) -> None:
+        bottling = build_bottling(draft)
+        if catalog_id != bottling.id:
+            bottling = build_variant(bottling, draft.abv)
+        self._unsaved_bottlings[catalog_id] = bottling
+        self.add_id(catalog_id, draft.abv)
 
     def save_changes(self) -> int:
         """Write what is unsaved, and return the count of new bottlings."""

@@ -10,6 +10,7 @@ class Status(StrEnum):
 
 class SkipReason(StrEnum):
     MULTIPLE_BOTTLES = "multiple bottles"
+    UNSOLD = "unsold"
     SIGNED = "signed"
     EMPTY = "empty bottle"
     OPENED = "opened"

@@ -20,7 +20,7 @@ IMPERIAL_ERA = "pre-1980"
 
 _OFFICIAL_PATTERN = re.compile(r"\b(?:original|official|distillery) bottling\b", re.IGNORECASE)
 _OLD_LABEL_PATTERN = re.compile(
-    r"(?<!^)(?<!year )(?<!years )(?<!year-)\b(?:old(?:er)?|previous|discontinued) "
+    r"(?<!^)(?<!year )(?<!years )(?<!year-)\b(?:old(?:er)?|previous|discontinued|vintage) "
     r"(?:bottling|bottle|label|style|presentation|version)\b",
     re.IGNORECASE,
 )
@@ -45,6 +45,7 @@ class Title:
     bare_numbers: frozenset[int]
     """Numbers without a unit, which may be the age: "Ardbeg Ten", "Balvenie DoubleWood 12"."""
     has_leading_year: bool
+    has_stated_size: bool
 
     def get_stated_vintage(self) -> int | None:
         """Return the vintage only if a keyword or a second year shows that it is one."""
@@ -140,6 +141,7 @@ def _build_title(
         implied_terms=frozenset(canonicalize_words(implied_words)),
         bare_numbers=_find_bare_numbers(attributes.words),
         has_leading_year=text.lstrip(" -,").startswith(str(attributes.vintage)),
+        has_stated_size=bool(attributes.volume_ml or folded_size),
     )
 
 

@@ -9,6 +9,7 @@ from catalog.resolution.brand_matcher import BrandMatcher
 from catalog.resolution.candidates import select_match
 from catalog.resolution.draft import Draft, build_draft
 from catalog.resolution.lot_condition import check_lot_condition
+from catalog.resolution.lot_wording import normalize_lot_wording
 from catalog.resolution.other_drinks import is_other_drink
 from catalog.resolution.outcomes import SkippedLotError, SkipReason
 from catalog.resolution.title import read_title
@@ -33,7 +34,8 @@ class TitleClassifier:
         """Return the starter bottling, the bottling to create, or why there is neither."""
         if len(title) + len(size) > MAX_TITLE_LENGTH:
             return SkipReason.TITLE_TOO_LONG
-        text, folded_size = _clean_cell(title), fold_text(_clean_cell(size))
+        text = normalize_lot_wording(_clean_cell(title))
+        folded_size = fold_text(normalize_lot_wording(_clean_cell(size)))
         try:
             check_lot_condition(fold_text(text), folded_size)
             for branded_title in self._brand_finder.split_title(text):
@@ -59,6 +61,8 @@ class TitleClassifier:
             return None
         if is_other_drink(title):
             raise SkippedLotError(SkipReason.OTHER_DRINK)
+        if matcher.lists_several_releases(title):
+            raise SkippedLotError(SkipReason.MULTIPLE_BOTTLES)
         matcher.check_unambiguous(title, candidates)
         return build_draft(title, candidates)
 

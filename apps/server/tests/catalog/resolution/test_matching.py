@@ -28,8 +28,40 @@ def test_spellings_of_the_standard_bottle_match_it(resolver, title):
 
 
 @pytest.mark.parametrize(
+    "title",
+    [
+        "Lagavulin-16 year old (1)",
+        "Lagavulin 16 Year Old (1 bottle)",
+        "Lagavulin 16 Year Old 43.0 abv NV (1 BT70)",
+        "One bottle of Lagavulin 16 year old",
+        "1 x Lagavulin 16 Year Old",
+        "Lot 55: Lagavulin 16 Year Old",
+        "Lagavulin 16 Year Old (.75L)",
+        "Lagavulin 16 Y.O. 75cl w/ box",
+        "Lagavulin 16 Year Old w/o box",
+        "Lagavulin 16 Year Old in wooden presentation case",
+        "Lagavulin 16 Year Old with hip flask",
+        "Lagavulin 16 Year Old (level into neck)",
+        "Lagavulin 16 Year Old - never opened",
+        "Lagavulin 16 Year Old Duty Free",
+        "Lagavulin 16 Year Old 70cl (700ml)",
+    ],
+)
+def test_wording_about_the_lot_does_not_prevent_the_match(resolver, title):
+    assert_match(resolver.resolve_title(title), "lagavulin-16")
+
+
+@pytest.mark.parametrize("suffix", ["2023 Bottling", "(bottled 2021)", "(2022)"])
+def test_recent_bottling_year_of_a_regular_release_matches_it(resolver, suffix):
+    assert_match(resolver.resolve_title(f"Lagavulin 16 Year Old {suffix}"), "lagavulin-16")
+
+
+@pytest.mark.parametrize(
     ("title", "expected_id"),
     [
+        ("Ardbeg Traigh Bhan TB/02-18.09.00/20.JT", "ardbeg-bhan-2"),
+        ("Booker's 2022-02 'The Lumberyard Batch'", "bookers-lumberyard"),
+        ("Laphroaig Cairdeas 2019 Triple Wood", "cairdeas"),
         ("Lagavulin 16 Year Old 1980's", "lagavulin-16-1980s"),
         ("Lagavulin 16 Year Old '80s", "lagavulin-16-1980s"),
         ("Lagavulin 16 Year Old bottled 1988", "lagavulin-16-1980s"),
@@ -77,6 +109,7 @@ def test_brand_is_found_after_other_words_and_in_native_script(resolver, title, 
     ("title", "expected_id"),
     [
         ("Ardbeg Galileo", "ardbeg-galileo"),
+        ("Ardbeg Smoketrails", "ardbeg-smoketrails"),
         ("Yellow Spot Irish Whiskey", "yellow-spot"),
         ("Pappy Van Winkle 15 Year Old", "pappy-15"),
     ],
