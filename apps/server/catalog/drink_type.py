@@ -15,6 +15,7 @@ _OTHER_DRINKS = (
     r"|gin|genever|vodka|liquor|likor|schnapps|absinthe|aquavit|akvavit|grappa|pisco"
     r"|cachaca|shochu|soju|baijiu|moonshine|cocktail|bitters|highball|new make|spirit drink"
     r"|irish cream|bourbon cream|cream liqueur|flavou?red|botanist"
+    r"|new spirit|white dog|eau de vie|rtd|premix"
 )
 _CASK_WORDS = (
     r"casks?|caskmates|barrels?|barriques?|butts?|hogsheads?|puncheons?|pipes?|wood|oak"

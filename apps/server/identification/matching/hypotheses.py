@@ -39,6 +39,8 @@ COMPARISONS = (
     release.compare_edition,
 )
 MIDDLE_PRIOR = 3
+OWN_EVIDENCE = ("expression_read", "age_equal", "vintage_equal", "edition_equal", "rare_abv_equal")
+MIN_OWN_EVIDENCE = 0.2
 MAX_AS_READ_BRAND_COUNT = 2
 MIN_AS_READ_BRAND_QUALITY = 0.5
 MIN_RIVAL_STRENGTH_SHARE = 0.75
@@ -86,6 +88,10 @@ def _compare_entry(
     features = {"prior": entry.prior - MIDDLE_PRIOR, "share_of_brand": entry.share_of_brand}
     for compare in COMPARISONS:
         features |= compare(candidate)
+    if not any(features.get(name, 0) >= MIN_OWN_EVIDENCE for name in OWN_EVIDENCE):
+        # Only the prior speaks for this entry, so unread or unexplained text weighs more.
+        features["guess_from_sparse_text"] = 1 - label.completeness
+        features["guess_beside_name"] = features["unexplained_name"]
     return candidate, features
 
 

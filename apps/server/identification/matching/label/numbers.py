@@ -82,7 +82,7 @@ def is_age_numeral(line: Line, lines: list[Line]) -> bool:
 def _rank_numbers(numbers: list[Number]) -> list[Number]:
     """Weaken numbers near the photo's edge, which may be on a neighboring bottle, and sort."""
     weighted = [
-        replace(number, strength=number.strength * compute_centrality(number.line.box) ** 0.5)
+        replace(number, strength=number.strength * compute_centrality(number.line.box))
         for number in numbers
     ]
     return sorted(weighted, key=lambda number: -number.strength)
