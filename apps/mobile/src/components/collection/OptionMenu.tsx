@@ -1,5 +1,5 @@
 import { useCallback, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { Menu } from "react-native-paper";
 
 import { Icon, type IconName } from "@/components/Icon";
@@ -38,6 +38,12 @@ export function OptionMenu<Value extends string>({
     borderColor: colors.outlineVariant,
   };
 
+  function openMenu(): void {
+    // The keyboard of the field beside the button would cover the options.
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   function renderOption(option: { value: Value; label: string }) {
     const isSelected = option.value === value;
     return (
@@ -64,7 +70,7 @@ export function OptionMenu<Value extends string>({
       <Touchable
         aria-label={label}
         aria-expanded={isOpen}
-        onPress={() => setIsOpen(true)}
+        onPress={openMenu}
         style={[styles.button, { backgroundColor: colors.surfaceVariant }]}
       >
         <Icon name={icon} size={20} color="onSurface" />
