@@ -9,15 +9,16 @@ from pathlib import Path
 
 from django.db import transaction
 
-from catalog.resolution import BottlingResolver, Status
+from catalog.resolution import BottlingResolver, SkipReason, Status
 from catalog.services import lock_catalog
 from pricing.auction_houses import get_or_create_auction_house
 from pricing.importing.cells import FileOptions
 from pricing.importing.errors import InvalidCellError, InvalidRowError
 from pricing.importing.lot_registry import LotRegistry
 from pricing.importing.lots import LotFile, SoldLot, UnsoldLot
-from pricing.importing.outcomes import OutcomeListener, RowOutcome
+from pricing.importing.outcomes import ImportResult, OutcomeListener, RowOutcome
 from pricing.importing.sale_batch import SaleBatch
+from pricing.importing.strength_split import split_sales_by_abv
 from pricing.importing.table import Row
 from pricing.models import AuctionSale, LotCorrection
 from pricing.selectors import get_rate_table
@@ -28,8 +29,8 @@ BATCH_SIZE = 1_000
 @transaction.atomic
 def import_auction_results(
     path: Path, options: FileOptions, listener: OutcomeListener
-) -> Counter[str]:
-    """Pass each row's outcome to `listener`, and return the counts of changes to stored sales."""
+) -> ImportResult:
+    """Pass each row's outcome to `listener`, and store the sales."""
     lot_file = LotFile(path, options, get_rate_table())
     # Another import or a merge would invalidate the resolver's copy of the catalog.
     lock_catalog()
@@ -39,7 +40,7 @@ def import_auction_results(
         rows = iter(lot_file.rows)
         while batch_rows := list(itertools.islice(rows, BATCH_SIZE)):
             change_counts += importer.import_rows(batch_rows)
-    return change_counts
+        return ImportResult(change_counts, importer.split_bottlings())
 
 
 class _LotImporter:
@@ -66,6 +67,15 @@ class _LotImporter:
         self._resolver.save_created_bottlings()
         return batch.save_changes()
 
+    def split_bottlings(self) -> dict[int, str]:
+        """Split each bottling that gained a second ABV, and return the new ids by row number."""
+        catalog_ids = {}
+        for plain_id in self._resolver.find_unsplit_ids():
+            for sale in split_sales_by_abv(plain_id):
+                if row_number := self._registry.find_row_number(sale.auction_house_id, sale.lot_id):
+                    catalog_ids[row_number] = sale.bottling_id
+        return catalog_ids
+
     def _import_lot(self, lot: SoldLot | UnsoldLot, batch: SaleBatch) -> RowOutcome:
         house_id = self._get_house(lot.house_name).id
         stored_sale = batch.get_stored_sale(house_id, lot.lot_id)
@@ -74,7 +84,7 @@ class _LotImporter:
             # On another date, this is an earlier or later listing, and the stored sale stands.
             if stored_sale and stored_sale.sold_at == lot.auction_date and not first_row_number:
                 batch.remove_sale(stored_sale)
-            return RowOutcome(lot.row_number, lot.lot_id, Status.SKIPPED, reason="unsold")
+            return RowOutcome(lot.row_number, lot.lot_id, Status.SKIPPED, reason=SkipReason.UNSOLD)
 
         if first_row_number:
             raise InvalidCellError("lot_id", lot.lot_id, f"repeats row {first_row_number}")

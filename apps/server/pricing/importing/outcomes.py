@@ -1,3 +1,4 @@
+from collections import Counter
 from collections.abc import Callable
 from typing import NamedTuple
 
@@ -13,6 +14,12 @@ class RowOutcome(NamedTuple):
     reason: str = ""
     is_invalid: bool = False
     """Whether `reason` is a defect of the file, which the operator should fix."""
+
+
+class ImportResult(NamedTuple):
+    change_counts: Counter[str]
+    revised_catalog_ids: dict[int, str]
+    """By row number, the ids that replace those of outcomes already passed to the listener."""
 
 
 OutcomeListener = Callable[[RowOutcome], None]

@@ -2,6 +2,7 @@
 
 from argparse import ArgumentParser, ArgumentTypeError
 from collections import Counter
+from contextlib import closing
 from pathlib import Path
 from typing import Any
 
@@ -12,8 +13,8 @@ from catalog.resolution import Status
 from pricing.importing.cells import FileOptions
 from pricing.importing.date_cells import DateOrder
 from pricing.importing.errors import ImportFileError
-from pricing.importing.outcomes import OutcomeListener, RowOutcome
-from pricing.importing.report import open_report
+from pricing.importing.outcomes import ImportResult, OutcomeListener, RowOutcome
+from pricing.importing.report import Report
 from pricing.importing.table import DEFAULT_ENCODING
 from pricing.selectors import MissingExchangeRatesError
 
@@ -78,7 +79,7 @@ class RowImportCommand(ImportCommand):
         file_options: FileOptions,
         options: dict[str, Any],
         listener: OutcomeListener,
-    ) -> Counter[str]:
+    ) -> ImportResult:
         raise NotImplementedError
 
     def import_file(self, path: Path, file_options: FileOptions, options: dict[str, Any]) -> None:
@@ -89,16 +90,18 @@ class RowImportCommand(ImportCommand):
         self._error_count = 0
         self.stdout.write(f"Reading {path}")
 
-        with transaction.atomic(), open_report(options["report"], self.identifier_column) as report:
+        report = Report(options["report"], self.identifier_column)
+        with transaction.atomic(), closing(report):
 
             def record_outcome(outcome: RowOutcome) -> None:
-                report(outcome)
+                report.add_outcome(outcome)
                 self._count_outcome(outcome)
 
-            change_counts = self.import_rows(path, file_options, options, record_outcome)
+            result = self.import_rows(path, file_options, options, record_outcome)
+            report.write_file(result.revised_catalog_ids)
             transaction.set_rollback(options["dry_run"])
 
-        self._print_summary(change_counts, is_dry_run=options["dry_run"])
+        self._print_summary(result.change_counts, is_dry_run=options["dry_run"])
         if self._skip_reason_counts["invalid row"] == self._status_counts.total():
             raise ImportFileError("The file has no valid row.")
 

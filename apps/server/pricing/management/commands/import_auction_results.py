@@ -1,10 +1,9 @@
-from collections import Counter
 from pathlib import Path
 from typing import Any
 
 from pricing.importing.auction_results import import_auction_results
 from pricing.importing.cells import FileOptions
-from pricing.importing.outcomes import OutcomeListener
+from pricing.importing.outcomes import ImportResult, OutcomeListener
 from pricing.management.import_command import RowImportCommand
 
 
@@ -22,5 +21,5 @@ class Command(RowImportCommand):
         file_options: FileOptions,
         options: dict[str, Any],
         listener: OutcomeListener,
-    ) -> Counter[str]:
+    ) -> ImportResult:
         return import_auction_results(path, file_options, listener)

@@ -1,11 +1,10 @@
 import datetime
 from argparse import ArgumentParser, ArgumentTypeError
-from collections import Counter
 from pathlib import Path
 from typing import Any
 
 from pricing.importing.cells import FileOptions
-from pricing.importing.outcomes import OutcomeListener
+from pricing.importing.outcomes import ImportResult, OutcomeListener
 from pricing.importing.price_lists import PRICE_LIST_FORMATS
 from pricing.importing.retail_prices import import_retail_prices
 from pricing.management.import_command import RowImportCommand
@@ -30,10 +29,10 @@ class Command(RowImportCommand):
         file_options: FileOptions,
         options: dict[str, Any],
         listener: OutcomeListener,
-    ) -> Counter[str]:
+    ) -> ImportResult:
         price_list_class = PRICE_LIST_FORMATS[options["format"]]
         price_list = price_list_class(path, file_options, get_rate_table(), options["date"])
-        return import_retail_prices(price_list, listener)
+        return ImportResult(import_retail_prices(price_list, listener), revised_catalog_ids={})
 
 
 def _parse_iso_date(text: str) -> datetime.date:
