@@ -297,6 +297,12 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/PricePoint'
+        historySourceNames:
+          type: array
+          items:
+            type: string
+          description: The auction houses behind `history`, the one with the most
+            sales first.
         currency:
           type: string
         volumeMl:
@@ -307,6 +313,7 @@ components:
       - currency
       - exchangeRates
       - history
+      - historySourceNames
       - listingsUrl
       - retail
       - retailSource

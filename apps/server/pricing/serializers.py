@@ -57,6 +57,11 @@ class ValuationSerializer(serializers.Serializer[Any]):
     retailSource = RetailSourceSerializer(source="retail_source", allow_null=True)
     listingsUrl = serializers.URLField(source="listings_url", allow_null=True)
     history = PricePointSerializer(many=True)
+    historySourceNames = serializers.ListField(
+        source="history_source_names",
+        child=serializers.CharField(),
+        help_text="The auction houses behind `history`, the one with the most sales first.",
+    )
     currency = serializers.CharField()
     volumeMl = serializers.IntegerField(source="volume_ml")
     exchangeRates = ExchangeRatesSerializer(source="exchange_rates")

@@ -54,6 +54,7 @@ class Valuation:
     retail_source: RetailPrice | None
     listings_url: str | None
     history: list[PricePoint]
+    history_source_names: list[str]
     currency: str
     volume_ml: int
     exchange_rates: RateTable
@@ -64,6 +65,7 @@ def get_valuation(
 ) -> Valuation:
     converter = MoneyConverter(rates, currency)
     monthly_hammers = _get_monthly_hammers(bottling)
+    auction_houses = _get_auction_houses(monthly_hammers)
     shelf_price = _get_shelf_price(bottling, currency, today)
     return Valuation(
         sales=_get_recent_sales(bottling, converter, today),
@@ -73,8 +75,9 @@ def get_valuation(
             else None
         ),
         retail_source=shelf_price,
-        listings_url=_get_listings_url(bottling, monthly_hammers),
+        listings_url=_get_listings_url(bottling, auction_houses),
         history=_build_history(monthly_hammers, converter),
+        history_source_names=[house.name for house in auction_houses],
         currency=currency,
         volume_ml=bottling.volume_ml,
         exchange_rates=rates,
@@ -127,14 +130,19 @@ def _get_shelf_price(bottling: Bottling, currency: str, today: datetime.date) ->
     return preferred_prices[0] if preferred_prices else None
 
 
-def _get_listings_url(bottling: Bottling, monthly_hammers: list[MonthlyHammers]) -> str | None:
+def _get_auction_houses(monthly_hammers: list[MonthlyHammers]) -> list[AuctionHouse]:
+    """Return the houses of `monthly_hammers`, the one with the most sales first."""
     sale_counts: Counter[int] = Counter()
     for group in monthly_hammers:
         sale_counts[group.auction_house_id] += len(group.hammers)
-    if not sale_counts:
+    houses = AuctionHouse.objects.filter(id__in=list(sale_counts))
+    return sorted(houses, key=lambda house: (-sale_counts[house.id], house.id))
+
+
+def _get_listings_url(bottling: Bottling, auction_houses: list[AuctionHouse]) -> str | None:
+    if not auction_houses:
         return None
-    house_id = max(sorted(sale_counts), key=lambda candidate_id: sale_counts[candidate_id])
-    template = AuctionHouse.objects.get(id=house_id).search_url_template
+    template = auction_houses[0].search_url_template
     if template:
         return template.format(query=quote_plus(get_full_name(bottling)))
     sales_with_url = bottling.auction_sales.exclude(url="").order_by("-sold_at", "-id")

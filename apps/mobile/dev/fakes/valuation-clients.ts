@@ -44,6 +44,7 @@ export function createValuation(overrides: Partial<Valuation> = {}): Valuation {
   return {
     sales,
     history,
+    historySourceNames: (overrides.history ?? history).length > 0 ? [SOURCE_NAME] : [],
     retail: null,
     retailSource: overrides.retail
       ? { name: SOURCE_NAME, market: "United Kingdom", date: formatPastDate(1), includesTax: true }

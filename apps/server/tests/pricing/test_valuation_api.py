@@ -36,6 +36,7 @@ def test_bottling_without_prices_has_an_empty_valuation(request_valuation):
         "retailSource": None,
         "listingsUrl": None,
         "history": [],
+        "historySourceNames": [],
         "currency": "GBP",
         "volumeMl": 700,
         "exchangeRates": {
@@ -102,6 +103,14 @@ def test_history_has_one_median_per_month_across_houses_and_currencies(bottling,
         {"month": "2015-12", "median": 4_000, "count": 1},
         {"month": "2021-03", "median": 12_001, "count": 2},
     ]
+
+
+def test_history_names_its_auction_houses_by_sale_count(bottling, request_valuation):
+    create_sale(bottling, sold_at=date(2015, 12, 5))
+    create_sale(bottling, "Alpine Bids", sold_at=date(2016, 3, 1))
+    create_sale(bottling, "Alpine Bids", sold_at=date(2017, 3, 1))
+
+    assert request_valuation().json()["historySourceNames"] == ["Alpine Bids", "Northern Auctions"]
 
 
 def test_retail_prefers_the_newest_price_in_the_requested_currency(bottling, request_valuation):
