@@ -1,9 +1,7 @@
 import type { Bottle, BottleIdentity, ValueSnapshot } from "@/lib/collection/bottle";
-import { getBottleName } from "@/lib/collection/bottle-name";
+import { getBottleName, getNonStandardVolume } from "@/lib/collection/bottle-name";
 import type { CollectionTotal } from "@/lib/collection/collection-total";
 import { convertMoney, type Money, type UnitsPerEuro } from "@/lib/money/money";
-
-const STANDARD_VOLUMES_ML = [700, 750];
 
 /** One bottle as both exports show it. Prices are in the display currency, and null if unpriced. */
 export type ExportRow = {
@@ -25,9 +23,9 @@ function getFullName(identity: BottleIdentity): string {
   return bottler ? `${datedName} (${bottler})` : datedName;
 }
 
-function getBottlingText({ bottling, volumeMl }: BottleIdentity): string {
-  const size = volumeMl && !STANDARD_VOLUMES_ML.includes(volumeMl) && `${volumeMl} ml`;
-  return [bottling, size].filter(Boolean).join(", ");
+function getBottlingText(identity: BottleIdentity): string {
+  const volumeMl = getNonStandardVolume(identity);
+  return [identity.bottling, volumeMl && `${volumeMl} ml`].filter(Boolean).join(", ");
 }
 
 /** Returns one row per saved bottle, ordered by name. */
