@@ -1,11 +1,10 @@
-import { AxiosError, type AxiosInstance, create, isCancel } from "axios";
+import { type AxiosError, type AxiosRequestConfig, create, isCancel } from "axios";
 
 import { ApiError } from "@/lib/api/api-error";
 
 function toApiError(error: AxiosError): ApiError {
-  const { code, response } = error;
+  const { response } = error;
   if (isCancel(error)) return new ApiError("cancelled");
-  if (code === AxiosError.ETIMEDOUT) return new ApiError("timeout");
   if (!response) return new ApiError("network");
   if (response.status === 429) {
     const retryAfterSeconds = Number(response.headers["retry-after"]);
@@ -17,24 +16,29 @@ function toApiError(error: AxiosError): ApiError {
   return new ApiError(response.status === 404 ? "not-found" : "rejected");
 }
 
-/** Creates a client whose requests reject with an ApiError. */
-export function createHttpClient(baseURL: string, timeoutMs: number): AxiosInstance {
+type RequestOptions = Pick<AxiosRequestConfig, "url" | "method" | "params" | "data">;
+
+/** The returned function resolves to a response's JSON object, or rejects with an ApiError. */
+export function createHttpClient(baseURL: string, timeoutMs: number) {
   const client = create({
     baseURL,
-    timeout: timeoutMs,
     // Expo's fetch rejects the `{uri}` form parts that upload a file.
     adapter: "xhr",
     // React Native sends cookies by default, and a cookie could identify the device.
     withCredentials: false,
-    transitional: { clarifyTimeoutError: true },
   });
-  client.interceptors.response.use(
-    (response) => {
-      // A captive portal answers 200 with HTML.
-      if (typeof response.data !== "object" || response.data === null) throw new ApiError("server");
-      return response;
-    },
-    (error: AxiosError) => Promise.reject(toApiError(error)),
-  );
-  return client;
+
+  return async <Data>(options: RequestOptions, signal?: AbortSignal): Promise<Data> => {
+    // With axios's `timeout`, iOS limits only idle time, and Android reports a network error.
+    const timeoutSignal = AbortSignal.timeout(timeoutMs);
+    const requestSignal = signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal;
+    const { data } = await client
+      .request<Data>({ ...options, signal: requestSignal })
+      .catch((error: AxiosError) => {
+        throw timeoutSignal.aborted ? new ApiError("timeout") : toApiError(error);
+      });
+    // A captive portal answers 200 with HTML.
+    if (typeof data !== "object" || data === null) throw new ApiError("server");
+    return data;
+  };
 }

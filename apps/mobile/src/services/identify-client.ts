@@ -20,12 +20,13 @@ export function createIdentifyClient(
   apiUrl: string,
   createPhotoPart: (uri: string) => Promise<Blob> = createFilePart,
 ): IdentifyClient {
-  const http = createHttpClient(apiUrl, IDENTIFY_TIMEOUT_MS);
+  const sendRequest = createHttpClient(apiUrl, IDENTIFY_TIMEOUT_MS);
 
   async function fetchMatches(field: string, value: Blob | string, signal?: AbortSignal) {
     const form = new FormData();
     form.append(field, value);
-    return (await http.post<IdentifyResult>("/identify", form, { signal })).data.matches;
+    const options = { method: "post", url: "/identify", data: form };
+    return (await sendRequest<IdentifyResult>(options, signal)).matches;
   }
 
   return {

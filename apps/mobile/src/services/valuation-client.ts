@@ -9,11 +9,9 @@ export type ValuationClient = {
 };
 
 export function createValuationClient(apiUrl: string): ValuationClient {
-  const http = createHttpClient(apiUrl, VALUATION_TIMEOUT_MS);
+  const sendRequest = createHttpClient(apiUrl, VALUATION_TIMEOUT_MS);
   return {
-    getValuation: async (catalogId, currency, signal) => {
-      const params = { catalogId, currency };
-      return (await http.get<Valuation>("/valuation", { params, signal })).data;
-    },
+    getValuation: (catalogId, currency, signal) =>
+      sendRequest<Valuation>({ url: "/valuation", params: { catalogId, currency } }, signal),
   };
 }
