@@ -1,20 +1,19 @@
 import { parseISO } from "date-fns";
 
 import { getCurrencyExponent } from "@/lib/money/currencies";
+import { toLatinDigits } from "@/lib/money/decimal-text";
 import { type Money, toMajorUnits } from "@/lib/money/money";
 
 const DATE_STYLES = {
   full: { day: "numeric", month: "short", year: "numeric" },
   dayMonth: { day: "numeric", month: "short" },
   monthYear: { month: "short", year: "numeric" },
-  month: { month: "short" },
-  year: { year: "numeric" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
 /** "auto" omits the minor units of a whole amount. */
-export type MinorUnitDisplay = "auto" | "always" | "never";
+type MinorUnitDisplay = "auto" | "always";
 
 export type Formatters = {
   formatNumber: (value: number) => string;
@@ -30,6 +29,7 @@ export type Formatters = {
 };
 
 const NO_FRACTION = { minimumFractionDigits: 0, maximumFractionDigits: 0 };
+const NON_GREGORIAN_REGION = /-(AF|IR|SA|TH)$/;
 const DIRECTION_MARKS = /[\u200e\u200f\u061c]/g;
 
 function isolateLeftToRight(text: string): string {
@@ -47,51 +47,54 @@ function cacheByOptions<Options, Formatter>(create: (options: Options) => Format
   };
 }
 
+/**
+ * Labels and sale records use Latin digits and Gregorian years, so every language does. A `-u-nu-`
+ * or `-u-ca-` locale extension cannot select them, because Hermes on iOS does not apply it.
+ */
 export function createFormatters(locale: string, isRtl: boolean): Formatters {
-  // Labels and sale records use Gregorian years and Latin digits in every language.
-  const intlLocale = isRtl ? `${locale}-u-ca-gregory-nu-latn` : locale;
+  const dateLocale = locale.replace(NON_GREGORIAN_REGION, "");
   const getNumberFormat = cacheByOptions(
-    (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(intlLocale, options),
+    (options: Intl.NumberFormatOptions) => new Intl.NumberFormat(locale, options),
   );
   const getDateFormat = cacheByOptions(
-    (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(intlLocale, options),
+    (options: Intl.DateTimeFormatOptions) => new Intl.DateTimeFormat(dateLocale, options),
   );
 
-  function formatWithUnit(value: number, options: Intl.NumberFormatOptions): string {
-    const text = getNumberFormat(options).format(value);
+  function formatDigits(value: number, options: Intl.NumberFormatOptions): string {
+    return toLatinDigits(getNumberFormat(options).format(value));
+  }
+
+  function isolateIfRtl(text: string): string {
     return isRtl ? isolateLeftToRight(text) : text;
   }
 
+  // Hermes has no formatToParts on iOS, so the symbol is what surrounds a formatted 0.
+  function getCurrencySymbol(currency: string): string {
+    return formatDigits(0, { style: "currency", currency, ...NO_FRACTION })
+      .replace(DIRECTION_MARKS, "")
+      .replace("0", "")
+      .trim();
+  }
+
   return {
-    formatNumber: (value) => getNumberFormat({}).format(value),
+    formatNumber: (value) => formatDigits(value, {}),
     formatPercent: (ratio, maximumFractionDigits = 0) =>
-      formatWithUnit(ratio, { style: "percent", maximumFractionDigits }),
+      isolateIfRtl(formatDigits(ratio, { style: "percent", maximumFractionDigits })),
     formatMoney: ({ amount, currency }, minorUnits = "auto") => {
       const value = toMajorUnits({ amount: Math.round(amount), currency });
-      const isWhole = minorUnits === "never" || (minorUnits === "auto" && Number.isInteger(value));
+      const isWhole = minorUnits === "auto" && Number.isInteger(value);
       const digitCount = isWhole ? 0 : getCurrencyExponent(currency);
-      return formatWithUnit(value, {
-        style: "currency",
-        currency,
-        minimumFractionDigits: digitCount,
-        maximumFractionDigits: digitCount,
-      });
+      const fraction = { minimumFractionDigits: digitCount, maximumFractionDigits: digitCount };
+      return isolateIfRtl(formatDigits(value, { style: "currency", currency, ...fraction }));
     },
-    // Hermes has no formatToParts on iOS, so the symbol is what surrounds a formatted 0.
-    getCurrencySymbol: (currency) =>
-      getNumberFormat({ style: "currency", currency, minimumFractionDigits: 0 })
-        .format(0)
-        .replace(DIRECTION_MARKS, "")
-        .replace("0", "")
-        .trim(),
+    getCurrencySymbol,
     formatCurrency: (currency) => {
-      // Hermes on iOS has no formatToParts, so the symbol is what remains of a formatted zero.
-      const zero = getNumberFormat({ style: "currency", currency, ...NO_FRACTION }).format(0);
-      const symbol = zero.replace(DIRECTION_MARKS, "").replace("0", "").trim();
-      const label = symbol === currency ? currency : `${currency} ${symbol}`;
-      return isRtl ? isolateLeftToRight(label) : label;
+      const symbol = getCurrencySymbol(currency);
+      return isolateIfRtl(symbol === currency ? currency : `${currency} ${symbol}`);
     },
     formatDate: (date, style = "full") =>
-      getDateFormat(DATE_STYLES[style]).format(typeof date === "string" ? parseISO(date) : date),
+      toLatinDigits(
+        getDateFormat(DATE_STYLES[style]).format(typeof date === "string" ? parseISO(date) : date),
+      ),
   };
 }
