@@ -2,7 +2,7 @@ import { Directory, File, Paths } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
-import { getUploadSize } from "@/lib/scan/upload-size";
+import { getResizeSteps } from "@/lib/scan/upload-size";
 
 const JPEG_QUALITY = 0.85;
 /** Where expo-camera, expo-image-picker and expo-image-manipulator write their files. */
@@ -29,7 +29,8 @@ export const phoneScanImages: ScanImages = {
     const context = ImageManipulator.manipulate(sourceUri);
     // Only the decoded image has its dimensions after the EXIF rotation.
     const source = await context.renderAsync();
-    const resized = await context.resize(getUploadSize(source)).renderAsync();
+    for (const size of getResizeSteps(source)) context.resize(size);
+    const resized = await context.renderAsync();
     try {
       return (await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
     } finally {
