@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { PaperProvider } from "react-native-paper";
 
+import { ModalBackground } from "@/components/app/ModalBackground";
 import { Toast } from "@/components/app/Toast";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useDailyValuePoint } from "@/hooks/use-daily-value-point";
@@ -23,15 +24,17 @@ export default function RootLayout() {
       <KeyboardProvider>
         <PaperProvider theme={theme}>
           <BottomSheetModalProvider>
-            <Stack
-              screenOptions={{
-                headerShown: false,
-                contentStyle: { backgroundColor: theme.colors.background },
-              }}
-            >
-              <Stack.Screen name="(tabs)" />
-              <Stack.Screen name="paywall" options={{ animation: "slide_from_bottom" }} />
-            </Stack>
+            <ModalBackground>
+              <Stack
+                screenOptions={{
+                  headerShown: false,
+                  contentStyle: { backgroundColor: theme.colors.background },
+                }}
+              >
+                <Stack.Screen name="(tabs)" />
+                <Stack.Screen name="paywall" options={{ animation: "slide_from_bottom" }} />
+              </Stack>
+            </ModalBackground>
           </BottomSheetModalProvider>
           <Toast />
         </PaperProvider>

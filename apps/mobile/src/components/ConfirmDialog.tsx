@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 
 import { useLocalizer } from "@/hooks/use-localizer";
+import { useRegisterModal } from "@/hooks/use-register-modal";
 
 import { Button } from "./Button";
 import { Text } from "./Text";
@@ -28,6 +29,7 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps) {
   const { t } = useLocalizer();
+  useRegisterModal(isVisible);
   if (!isVisible) return null;
   return (
     <Portal>

@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { useRegisterModal } from "@/hooks/use-register-modal";
 
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -64,6 +65,7 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const dismissSheet = () => modalRef.current?.dismiss();
+  useRegisterModal(true);
 
   useEffect(() => {
     modalRef.current?.present();

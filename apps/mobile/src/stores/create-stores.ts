@@ -5,6 +5,7 @@ import type { Services } from "@/services/services";
 import { createCollectionStore } from "./collection-store";
 import { createEntitlementStore } from "./entitlement-store";
 import { createExchangeRateStore } from "./exchange-rate-store";
+import { createModalStore } from "./modal-store";
 import { createNetworkStore } from "./network-store";
 import { createRefreshStore } from "./refresh-store";
 import { createScanStore } from "./scan-store";
@@ -21,6 +22,7 @@ export function createStores(services: Services) {
     collection,
     entitlement: createEntitlementStore(services),
     exchangeRates,
+    modals: createModalStore(),
     network: createNetworkStore(services),
     refresh: createRefreshStore(services, { collection, exchangeRates, settings }),
     scan: createScanStore(services),

@@ -48,6 +48,15 @@ async function createPdf() {
 
 afterEach(() => jest.restoreAllMocks());
 
+test("TalkBack reaches the screen again only after the sheet has closed", async () => {
+  await openSheet();
+  expect(screen.queryByRole("tab", { name: "Collection" })).toBeNull();
+
+  await pressButton("Close");
+
+  expect(screen.getByRole("tab", { name: "Collection" })).toBeOnTheScreen();
+});
+
 test("acceptance check 8: buying Pro from Export opens the sheet and removes the ad", async () => {
   const adSlot = { hasProvider: true, Banner: PlaceholderBanner };
   await renderApp({ services: { ...createCollectionServices(RECORDS), adSlot } });

@@ -1,4 +1,5 @@
 import { useImperativeHandle, useState } from "react";
+import { Portal } from "react-native-paper";
 
 export { ScrollView as BottomSheetScrollView } from "react-native";
 
@@ -16,7 +17,7 @@ export function BottomSheetModal({ ref, onDismiss, children }) {
       if (status === "open") onDismiss();
     },
   }));
-  return status === "open" ? children : null;
+  return status === "open" ? <Portal>{children}</Portal> : null;
 }
 
 export function BottomSheetModalProvider({ children }) {

@@ -7,6 +7,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { useRegisterModal } from "@/hooks/use-register-modal";
 import { MIN_TOUCH_SIZE } from "@/lib/theme/theme";
 
 type OptionMenuProps<Value> = {
@@ -31,6 +32,7 @@ export function OptionMenu<Value extends string>({
   const { colors, dark } = useAppTheme();
   const { t } = useLocalizer();
   const [isOpen, setIsOpen] = useState(false);
+  useRegisterModal(isOpen);
   // Menu drops its Back button listener whenever this callback changes.
   const closeMenu = useCallback(() => setIsOpen(false), []);
   const menuColors = {
