@@ -4,11 +4,7 @@ export async function readImageBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 
-/** A browser's images are object URLs, and none outlives the page. */
+/** A browser's images are object URLs. */
 export function createBrowserScanImages(scanImages: ScanImages): ScanImages {
-  return {
-    ...scanImages,
-    deleteImage: async (uri) => URL.revokeObjectURL(uri),
-    deleteLeftovers: async () => {},
-  };
+  return { ...scanImages, deleteImage: async (uri) => URL.revokeObjectURL(uri) };
 }

@@ -55,6 +55,7 @@ export function createScanStandIns(services: Services, apiUrl: string): Partial<
 
   return {
     scanImages,
+    temporaryFiles: isBrowser ? { deleteAll: async () => {} } : services.temporaryFiles,
     cameraPermission: addPermissionScenario(services.cameraPermission),
     identifyClient: {
       identifyPhoto: (...args) => getIdentifyClient().identifyPhoto(...args),

@@ -59,5 +59,6 @@ export function createSettingsStandIns(services: Services): Partial<Services> {
     layoutDirection: addLaunchScenario(
       isBrowser ? createBrowserLayoutDirection() : services.layoutDirection,
     ),
+    nativeAppearance: isBrowser ? { setTheme: () => {} } : services.nativeAppearance,
   };
 }

@@ -10,10 +10,12 @@ import { phoneDocumentSharing } from "./document-sharing";
 import { createIdentifyClient } from "./identify-client";
 import { phoneLayoutDirection } from "./layout-direction";
 import { phoneLinks } from "./links";
+import { phoneNativeAppearance } from "./native-appearance";
 import { phonePhotoStore } from "./photo-store";
 import { phoneScanImages } from "./scan-images";
 import { phoneSecureStorage } from "./secure-storage";
 import type { Services } from "./services";
+import { phoneTemporaryFiles } from "./temporary-files";
 import { createValuationClient } from "./valuation-client";
 
 export function createPhoneServices(apiUrl: string): Services {
@@ -28,10 +30,12 @@ export function createPhoneServices(apiUrl: string): Services {
     identifyClient: createIdentifyClient(apiUrl),
     layoutDirection: phoneLayoutDirection,
     links: phoneLinks,
+    nativeAppearance: phoneNativeAppearance,
     photoStore: phonePhotoStore,
     scanImages: phoneScanImages,
     secureStorage: phoneSecureStorage,
     storage: AsyncStorage,
+    temporaryFiles: phoneTemporaryFiles,
     valuationClient: createValuationClient(apiUrl),
   };
 }

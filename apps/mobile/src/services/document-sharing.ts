@@ -3,6 +3,8 @@ import { ImageManipulator, type ImageResult, SaveFormat } from "expo-image-manip
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
+import { SHARED_DIRECTORY_NAME } from "./temporary-files";
+
 /** `uti` is the type identifier that iOS uses instead of `mimeType`. */
 export type FileType = { mimeType: string; uti: string };
 
@@ -22,10 +24,10 @@ const THUMBNAIL_WIDTH = 96;
 
 /**
  * On Android the receiving app can read a file after the share sheet has closed, so each shared
- * file stays in the cache until the next one replaces it.
+ * file stays in the cache until the next one replaces it, or until the next launch.
  */
 export function prepareSharedFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, "shared");
+  const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
   if (directory.exists) directory.delete();
   directory.create();
   return new File(directory, fileName);

@@ -1,12 +1,10 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
 import { getResizeSteps } from "@/lib/scan/upload-size";
 
 const JPEG_QUALITY = 0.85;
-/** Where expo-camera, expo-image-picker and expo-image-manipulator write their files. */
-const CACHE_DIRECTORY_NAMES = ["Camera", "ImagePicker", "ImageManipulator"];
 
 /** The temporary image files of a scan. */
 export type ScanImages = {
@@ -15,8 +13,6 @@ export type ScanImages = {
   /** Writes a downscaled JPEG without the source's metadata, and resolves to its URI. */
   resizeImage: (sourceUri: string) => Promise<string>;
   deleteImage: (uri: string) => Promise<void>;
-  /** Deletes the images of scans that an exit of the app interrupted. */
-  deleteLeftovers: () => Promise<void>;
 };
 
 export const phoneScanImages: ScanImages = {
@@ -42,12 +38,5 @@ export const phoneScanImages: ScanImages = {
   deleteImage: async (uri) => {
     const file = new File(uri);
     if (file.exists) file.delete();
-  },
-
-  deleteLeftovers: async () => {
-    for (const name of CACHE_DIRECTORY_NAMES) {
-      const directory = new Directory(Paths.cache, name);
-      if (directory.exists) directory.list().forEach((entry) => entry.delete());
-    }
   },
 };

@@ -10,9 +10,11 @@ import type { IdentifyClient } from "./identify-client";
 import type { KeyValueStorage } from "./key-value-storage";
 import type { LayoutDirection } from "./layout-direction";
 import type { Links } from "./links";
+import type { NativeAppearance } from "./native-appearance";
 import type { PhotoStore } from "./photo-store";
 import type { ScanImages } from "./scan-images";
 import type { SecureStorage } from "./secure-storage";
+import type { TemporaryFiles } from "./temporary-files";
 import type { ValuationClient } from "./valuation-client";
 
 /** Everything outside the app's own code. Each entry point passes its implementations to `App`. */
@@ -27,9 +29,11 @@ export type Services = {
   identifyClient: IdentifyClient;
   layoutDirection: LayoutDirection;
   links: Links;
+  nativeAppearance: NativeAppearance;
   photoStore: PhotoStore;
   scanImages: ScanImages;
   secureStorage: SecureStorage;
   storage: KeyValueStorage;
+  temporaryFiles: TemporaryFiles;
   valuationClient: ValuationClient;
 };

@@ -20,7 +20,6 @@ type Scan = {
 };
 
 type ScanState = Scan & {
-  load: () => Promise<void>;
   /** Deletes the file at `sourceUri`. Resolves to whether there is a result to show. */
   startScan: (sourceUri: string) => Promise<boolean>;
   /** Sends the same photo again. Resolves to whether there is a result to show. */
@@ -47,7 +46,7 @@ export function createScanStore({ identifyClient, scanImages }: Services) {
   let photoTask: Promise<unknown> = Promise.resolve();
 
   function deleteImage(uri: string): void {
-    // `load` deletes a file that could not be deleted here at the next launch.
+    // The next launch deletes the file if this fails.
     scanImages.deleteImage(uri).catch(() => {});
   }
 
@@ -87,7 +86,6 @@ export function createScanStore({ identifyClient, scanImages }: Services) {
 
     return {
       ...IDLE_SCAN,
-      load: () => scanImages.deleteLeftovers(),
       startScan: (sourceUri) => {
         get().endScan();
         return identifyPhoto(() => resizeAndDeleteSource(sourceUri));

@@ -1,5 +1,6 @@
 import { createMemoryStorage } from "@dev/fakes/memory-storage";
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
+import { AccessibilityInfo } from "react-native";
 
 import { DARK_PALETTE } from "@/lib/theme/colors";
 
@@ -28,6 +29,14 @@ test("choosing Dark applies the dark palette", async () => {
   expect(screen.getByText("Preferences")).toHaveStyle({ color: DARK_PALETTE.onSurface });
 });
 
+test("choosing Dark also themes what the system draws", async () => {
+  const { services } = await renderApp({ url: "/settings" });
+
+  await pressControl("radio", "Dark");
+
+  expect(services.nativeAppearance.setTheme).toHaveBeenLastCalledWith("dark");
+});
+
 test("a failed save keeps the setting and says so", async () => {
   const storage = {
     ...createMemoryStorage(),
@@ -39,6 +48,18 @@ test("a failed save keeps the setting and says so", async () => {
 
   expect(screen.getByRole("radio", { name: "System" })).toBeChecked();
   expect(screen.getByText(/Couldn't save that/)).toBeOnTheScreen();
+});
+
+test("VoiceOver announces a toast", async () => {
+  const storage = { ...createMemoryStorage(), setItem: () => Promise.reject(new Error("I/O")) };
+  await renderApp({ url: "/settings", services: { storage } });
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await pressControl("radio", "Dark");
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringMatching(/Couldn't save that/),
+  );
 });
 
 test("the first run follows the device's language and currency", async () => {

@@ -17,7 +17,6 @@ export function createFakeScanImages(initialUris = []) {
     pickImage: async () => createFile("picked"),
     resizeImage: async () => createFile("resized"),
     deleteImage: async (uri) => void files.delete(uri),
-    deleteLeftovers: async () => files.clear(),
   };
 }
 

@@ -28,8 +28,9 @@ export function AppProviders({ services, children }: AppProvidersProps) {
   const areFontsLoaded = useAppFonts();
 
   useEffect(() => {
-    void loadStores(stores).then(() => setAreStoresLoaded(true));
-  }, [stores]);
+    const tasks = [loadStores(stores), services.temporaryFiles.deleteAll()];
+    void Promise.all(tasks).then(() => setAreStoresLoaded(true));
+  }, [stores, services]);
 
   if (!areStoresLoaded || !areFontsLoaded) return null;
   return (

@@ -14,7 +14,7 @@ import { createTheme } from "@/lib/theme/theme";
 
 /** Provides the theme and the localizer that the settings select. */
 export function AppearanceProvider({ children }: PropsWithChildren) {
-  const { deviceLocales } = useServices();
+  const { deviceLocales, nativeAppearance } = useServices();
   const language = useAppStore("settings", (state) => state.language);
   const themeSetting = useAppStore("settings", (state) => state.theme);
   const systemScheme = useColorScheme();
@@ -30,6 +30,7 @@ export function AppearanceProvider({ children }: PropsWithChildren) {
   );
 
   useEffect(() => hideSplashScreen(), []);
+  useEffect(() => nativeAppearance.setTheme(themeSetting), [nativeAppearance, themeSetting]);
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.background);
   }, [theme]);

@@ -1,4 +1,5 @@
-import { StyleSheet } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, Platform, StyleSheet } from "react-native";
 import { Snackbar } from "react-native-paper";
 
 import { Text } from "@/components/Text";
@@ -8,6 +9,14 @@ const TOAST_DURATION_MS = 5000;
 
 export function Toast() {
   const { message, dismissToast } = useAppStore("toast", (state) => state);
+
+  useEffect(() => {
+    // Snackbar announces itself through a live region, which iOS lacks.
+    if (message !== null && Platform.OS === "ios") {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+
   if (message === null) return null;
   return (
     <Snackbar
