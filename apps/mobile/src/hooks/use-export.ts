@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
-import { formatISO } from "date-fns";
 import { useEffect, useRef, useState } from "react";
 
+import { formatLocalDate } from "@/lib/dates/local-date";
 import { createCsv } from "@/lib/export/csv";
 import { createExportRows } from "@/lib/export/export-rows";
 import { createReportHtml } from "@/lib/export/report";
@@ -30,7 +30,7 @@ export function useExport() {
 
   async function shareCollection(format: ExportFormat): Promise<void> {
     const createdAt = new Date();
-    const fileName = `dramworth-collection-${formatISO(createdAt, { representation: "date" })}.${format}`;
+    const fileName = `dramworth-collection-${formatLocalDate(createdAt)}.${format}`;
     const rows = createExportRows(summary, unitsPerEuro, localizer.locale);
     if (format === "csv") {
       const csv = createCsv(rows, summary.total.currency);

@@ -1,9 +1,8 @@
-import { format } from "date-fns";
-
 import type { ReportProgress } from "@/lib/backup/backup-format";
 import type { VerifiedBackup } from "@/lib/backup/read-backup";
 import { writeBackup } from "@/lib/backup/write-backup";
 import type { BottleRecord } from "@/lib/collection/bottle";
+import { formatLocalDate } from "@/lib/dates/local-date";
 import type { Services } from "@/services/services";
 
 import type { Stores } from "./create-stores";
@@ -36,7 +35,7 @@ export function shareBackup(
   };
   const { computeSha256 } = backupFiles;
   const { readPhoto } = photoStore;
-  return backupFiles.shareFile(`dramworth-backup-${format(now, "yyyy-MM-dd")}.tar`, (writeBytes) =>
+  return backupFiles.shareFile(`dramworth-backup-${formatLocalDate(now)}.tar`, (writeBytes) =>
     writeBackup(contents, { writeBytes, readPhoto, computeSha256, reportProgress }),
   );
 }
@@ -77,4 +76,7 @@ export async function restoreBackup(
     await restoreRecords(batch);
   }
   await valuePoints.getState().restorePoints(backup.valuePoints);
+  // A point from earlier today lacks the restored bottles, and would chart as a false drop.
+  const { points, recordValuePoint } = valuePoints.getState();
+  if (points.some(({ date }) => date === formatLocalDate(new Date()))) await recordValuePoint();
 }

@@ -3,6 +3,8 @@ import { createMemoryPhotoStore } from "@dev/fakes/memory-photo-store";
 import { createMemoryStorage } from "@dev/fakes/memory-storage";
 import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 
+import { formatLocalDate } from "@/lib/dates/local-date";
+
 import { CONTENTS, createBackupBytes, PHOTO, RECORDS } from "../helpers/backup-fixtures";
 import {
   createCollectionServices,
@@ -169,6 +171,18 @@ test("a restore keeps bottles that the backup lacks", async () => {
   );
 
   expect(await readStoredRecord(storage, "third")).toEqual(record);
+});
+
+test("today's value point includes the restored bottles", async () => {
+  const services = {
+    ...createCollectionServices([createRecord({ id: "third" })]),
+    connectivity: createFakeConnectivity(true),
+  };
+
+  const { storage } = await restoreBackup(await createBackupBytes(), services);
+
+  const text = await storage.getItem(`dramworth:v1:value-point:${formatLocalDate(new Date())}`);
+  expect(JSON.parse(text).total).toBe(66000);
 });
 
 test("a restore keeps the later edits and the photo of an existing bottle", async () => {

@@ -1,5 +1,4 @@
-import { format } from "date-fns";
-
+import { formatLocalDate } from "@/lib/dates/local-date";
 import type { UnitsPerEuro } from "@/lib/money/money";
 
 import type { BottleRecord, CollectionValuePoint } from "./bottle";
@@ -14,5 +13,5 @@ export function createValuePoint(
 ): CollectionValuePoint | null {
   const { total, lines } = computeCollectionTotal(records, currency, unitsPerEuro);
   if (lines.some(({ record, unitValue }) => !unitValue && getSnapshotValue(record))) return null;
-  return { date: format(now, "yyyy-MM-dd"), total: total.amount, currency };
+  return { date: formatLocalDate(now), total: total.amount, currency };
 }

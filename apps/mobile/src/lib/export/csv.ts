@@ -1,6 +1,6 @@
-import { formatISO } from "date-fns";
 import { unparse } from "papaparse";
 
+import { formatLocalDate } from "@/lib/dates/local-date";
 import { getCurrencyExponent } from "@/lib/money/currencies";
 import { type Money, toMajorUnits } from "@/lib/money/money";
 
@@ -41,7 +41,7 @@ export function createCsv(rows: ExportRow[], currency: string): string {
     formatAmount(row.low),
     formatAmount(row.high),
     row.kind,
-    snapshot && formatISO(new Date(snapshot.takenAt), { representation: "date" }),
+    snapshot && formatLocalDate(new Date(snapshot.takenAt)),
     bottle.notes,
   ]);
   return BYTE_ORDER_MARK + unparse({ fields, data }, { escapeFormulae: FORMULA_PREFIX });

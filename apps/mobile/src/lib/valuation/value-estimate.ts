@@ -1,6 +1,7 @@
-import { format, subMonths } from "date-fns";
+import { subMonths } from "date-fns";
 
 import type { RetailSource, Sale, Valuation } from "@/lib/api/types";
+import { formatLocalDate } from "@/lib/dates/local-date";
 
 export const WINDOW_MONTHS = 24;
 /** An estimate from fewer sales is thin. */
@@ -26,7 +27,7 @@ export type ValueEstimate = {
 
 /** Keeps the server's order, newest first. A sale exactly WINDOW_MONTHS old is included. */
 export function selectRecentSales(sales: Sale[], now: Date): Sale[] {
-  const firstDate = format(subMonths(now, WINDOW_MONTHS), "yyyy-MM-dd");
+  const firstDate = formatLocalDate(subMonths(now, WINDOW_MONTHS));
   return sales.filter((sale) => sale.soldAt >= firstDate);
 }
 
