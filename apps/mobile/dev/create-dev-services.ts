@@ -1,6 +1,3 @@
-import Constants from "expo-constants";
-import { Platform } from "react-native";
-
 import { createPhoneServices } from "@/services/create-phone-services";
 import type { Services } from "@/services/services";
 
@@ -12,11 +9,12 @@ import { createSettingsStandIns } from "./stand-ins/settings";
 
 const SERVER_PORT = 8000;
 
-/** The server runs beside the bundler, so a phone reaches both at the same host. */
+/**
+ * The server runs beside the bundler, so a phone reaches both at the same host. On a phone,
+ * @expo/metro-runtime sets `location` to the bundler's URL; `hostUri` exists only in Expo Go.
+ */
 function getApiUrl(): string {
-  const hostname =
-    Platform.OS === "web" ? location.hostname : Constants.expoConfig?.hostUri?.split(":")[0];
-  return process.env.EXPO_PUBLIC_API_URL ?? `http://${hostname}:${SERVER_PORT}`;
+  return process.env.EXPO_PUBLIC_API_URL ?? `http://${location.hostname}:${SERVER_PORT}`;
 }
 
 export function createDevServices(): Services {
