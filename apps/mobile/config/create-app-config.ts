@@ -76,7 +76,8 @@ export function createAppConfig(variant: AppVariant): ExpoConfig {
       },
     },
     plugins: [
-      "expo-router",
+      // The sitemap is a debugging screen that a deep link would otherwise open.
+      ["expo-router", { sitemap: false }],
       // `supportsRTL` stays unset: it would overwrite the in-app direction at every launch.
       "expo-localization",
       [
