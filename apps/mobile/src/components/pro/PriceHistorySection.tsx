@@ -13,6 +13,8 @@ export function PriceHistorySection({ catalogId }: PriceHistorySectionProps) {
   const { t } = useLocalizer();
   const isPro = useIsPro();
   const openPaywall = useOpenPaywall();
+  // Pro would unlock no chart for a bottling outside the catalog.
+  if (!isPro && catalogId === null) return null;
   return (
     <Section title={t("priceHistory.title")}>
       {isPro ? (
