@@ -8,12 +8,14 @@ const SCREENSHOT_VIEWPORTS = [
 ];
 
 function createAppDriver(page, language) {
+  const { t } = createLocalizer(language);
+
   async function openDevMenu() {
     await page.getByTestId("dev-menu-tab").dispatchEvent("click");
   }
 
   return {
-    t: createLocalizer(language).t,
+    t,
 
     /** `scenarios` selects developer menu options; `settings` and `storage` are stored once. */
     async open(path = "/", { scenarios = {}, settings = {}, storage = {} } = {}) {
@@ -32,6 +34,10 @@ function createAppDriver(page, language) {
       await page.routeWebSocket(/./, () => {});
       await page.goto(path);
       await page.getByRole("heading").first().waitFor();
+    },
+
+    async pressButton(messageKey) {
+      await page.getByRole("button", { name: t(messageKey), exact: true }).click();
     },
 
     async selectScenario(name, optionName) {

@@ -1,29 +1,10 @@
-import { createCollectionEntries, createRecord } from "@/__tests__/helpers/collection-fixtures";
-
 import { test } from "../helpers/app";
 import { createCameraOptions, waitForCameraFrame } from "../helpers/camera";
+import { scanBottle } from "../helpers/scan";
 
 const PERMISSION = "camera permission (after a reload)";
 
 test.use(createCameraOptions("springbank-15"));
-
-async function pressButton({ app, page }, key) {
-  await page.getByRole("button", { name: app.t(key), exact: true }).click();
-}
-
-async function scanBottle({ app, page }, scenarios = {}, storage = {}) {
-  await app.open("/", {
-    scenarios: { identification: "high", valuation: "12 sales", ...scenarios },
-    storage,
-  });
-  await waitForCameraFrame(page);
-  await pressButton({ app, page }, "scan.takePhoto");
-}
-
-async function openResult({ app, page }, scenarios = {}, storage = {}) {
-  await scanBottle({ app, page }, scenarios, storage);
-  await page.getByRole("heading", { name: app.t("result.title"), exact: true }).waitFor();
-}
 
 const SCAN_STATES = {
   ready: {},
@@ -56,74 +37,8 @@ for (const [name, [identification, titleKey]] of Object.entries(IDENTIFICATION_S
   });
 }
 
-const RESULT_STATES = {
-  high: {},
-  medium: { identification: "medium", valuation: "1 sale" },
-  low: { identification: "low" },
-  "not-identified": { identification: "no match" },
-  "several-eras": { identification: "several eras" },
-  "not-in-catalog": { identification: "not in catalog" },
-  "price-loading": { valuation: "slow" },
-  retail: { valuation: "retail only" },
-  "no-price": { valuation: "no price" },
-  "price-unavailable": { valuation: "failure" },
-};
-for (const [name, scenarios] of Object.entries(RESULT_STATES)) {
-  test(`result ${name}`, async ({ app, page }) => {
-    await openResult({ app, page }, scenarios);
-    await app.captureScreenshots(`result-${name}`);
-  });
-}
-
-test("result already owned", async ({ app, page }) => {
-  await openResult({ app, page }, {}, createCollectionEntries([createRecord({ quantity: 2 })]));
-  await app.captureScreenshots("result-already-owned");
-});
-
-test("result asking price", async ({ app, page }) => {
-  await openResult({ app, page });
-  const field = page.getByRole("textbox", { name: app.t("askingPrice.title") });
-  await field.fill("185");
-  await field.evaluate((element) => element.scrollIntoView({ block: "center" }));
-  await app.captureScreenshots("result-asking-price");
-});
-
-test("result details and alternatives", async ({ app, page }) => {
-  await openResult({ app, page });
-  await page.getByText(app.t("valueCard.viewListings")).waitFor();
-  await page
-    .getByText(app.t("result.matchedDetails"))
-    .evaluate((element) => element.scrollIntoView());
-  await app.captureScreenshots("result-details");
-});
-
-const SALES_STATES = { list: "12 sales", empty: "no price", failed: "failure" };
-for (const [name, valuation] of Object.entries(SALES_STATES)) {
-  test(`sales ${name}`, async ({ app }) => {
-    await app.open("/sales?catalogId=springbank-15", { scenarios: { valuation } });
-    await app.captureScreenshots(`sales-${name}`);
-  });
-}
-
-const SEARCH_STATES = {
-  empty: ["", {}],
-  results: ["spring", { identification: "low" }],
-  "no-results": ["Glen Nowhere", { identification: "no match" }],
-  failed: ["spring", { identification: "failure" }],
-  offline: ["spring", { network: "offline" }],
-};
-for (const [name, [query, scenarios]] of Object.entries(SEARCH_STATES)) {
-  test(`search ${name}`, async ({ app, page }) => {
-    await app.open("/search", { scenarios });
-    await page.getByRole("searchbox").fill(query);
-    await page.getByRole("progressbar").waitFor({ state: "hidden" });
-    await app.captureScreenshots(`search-${name}`);
-  });
-}
-
-test("manual entry with errors", async ({ app, page }) => {
-  await app.open("/manual-entry");
-  await page.getByLabel(app.t("manualEntry.abv")).fill("4");
-  await pressButton({ app, page }, "result.save");
-  await app.captureScreenshots("manual-entry-errors");
+test("scan ad consent", async ({ app, page }) => {
+  await app.open("/", { settings: { adConsent: null } });
+  await waitForCameraFrame(page);
+  await app.captureScreenshots("scan-ad-consent");
 });

@@ -1,9 +1,13 @@
+import path from "node:path";
+
 import { PRO_STORAGE_ENTRIES } from "@dev/fakes/billing";
 import { createSampleRecords } from "@dev/sample-collections";
 
 import { createCollectionEntries } from "@/__tests__/helpers/collection-fixtures";
 
 import { test } from "../helpers/app";
+
+const BACKUP_PATH = path.join(__dirname, "../../src/__tests__/fixtures/backup-v1.tar");
 
 test("settings, free", async ({ app }) => {
   await app.open("/settings");
@@ -41,7 +45,7 @@ for (const [scenario, key] of [
       storage: createCollectionEntries(createSampleRecords()),
       scenarios: { "backup files": scenario },
     });
-    await page.getByRole("button", { name: app.t("backup.create") }).click();
+    await app.pressButton("backup.create");
     await page.getByText(app.t(key)).waitFor();
     await app.captureScreenshots(`backup-${scenario}`);
   });
@@ -50,8 +54,8 @@ for (const [scenario, key] of [
 test("backup, preview and restored", async ({ app, page }) => {
   await app.open("/settings/backup");
   const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: app.t("backup.choose") }).click();
-  await (await fileChooser).setFiles("src/__tests__/fixtures/backup-v1.tar");
+  await app.pressButton("backup.choose");
+  await (await fileChooser).setFiles(BACKUP_PATH);
   await page.getByRole("alertdialog").waitFor();
   await app.captureScreenshots("backup-preview");
   await page
@@ -65,7 +69,7 @@ test("backup, preview and restored", async ({ app, page }) => {
 for (const problem of ["foreign", "damaged", "newer"]) {
   test(`backup, ${problem} file`, async ({ app, page }) => {
     await app.open("/settings/backup", { scenarios: { "backup files": `${problem} file` } });
-    await page.getByRole("button", { name: app.t("backup.choose") }).click();
+    await app.pressButton("backup.choose");
     await page.getByText(app.t(`backup.problem.${problem}`)).waitFor();
     await app.captureScreenshots(`backup-${problem}-file`);
   });
