@@ -38,7 +38,7 @@ test("a scanned bottle survives a restart, reopens and can be deleted", async ({
 });
 
 test("Undo after a swipe returns the row to its closed position", async ({ app, page }) => {
-  await openWithSamples(app, page);
+  await openWithSamples(app);
   const row = getRow(page, "Caol Ila");
   const box = await row.boundingBox();
 
@@ -49,7 +49,7 @@ test("Undo after a swipe returns the row to its closed position", async ({ app, 
 });
 
 test("the row that replaces a swiped one is closed and opens on a tap", async ({ app, page }) => {
-  await openWithSamples(app, page);
+  await openWithSamples(app);
 
   await swipeRow(page, getRow(page, "Springbank"));
   await expect(page.getByText("Springbank 15 Year Old deleted")).toBeVisible();
@@ -61,7 +61,7 @@ test("the row that replaces a swiped one is closed and opens on a tap", async ({
 
 for (const [name, distance] of Object.entries({ short: 40, reversed: -170 })) {
   test(`a ${name} swipe deletes nothing`, async ({ app, page }) => {
-    await openWithSamples(app, page);
+    await openWithSamples(app);
 
     await swipeRow(page, getRow(page, "Macallan"), distance);
     await swipeRow(page, getRow(page, "Yamazaki"));
@@ -74,7 +74,7 @@ test.describe("in Arabic", () => {
   test.use({ locale: "ar-AE" });
 
   test("a swipe to the right deletes", async ({ app, page }) => {
-    await openWithSamples(app, page);
+    await openWithSamples(app);
 
     await swipeRow(page, getRow(page, "Macallan"));
 
@@ -83,7 +83,7 @@ test.describe("in Arabic", () => {
 });
 
 test("the sort menu reorders the rows each time it is used", async ({ app, page }) => {
-  await openWithSamples(app, page);
+  await openWithSamples(app);
   const topY = (await getRow(page, "Springbank").boundingBox()).y;
 
   for (const [order, firstName] of Object.entries({ Value: "Macallan", Name: "Caol Ila" })) {
@@ -95,7 +95,7 @@ test("the sort menu reorders the rows each time it is used", async ({ app, page 
 });
 
 test("Refresh all values the sample bottles through the server", async ({ app, page }) => {
-  await openWithSamples(app, page);
+  await openWithSamples(app);
 
   await pressButton(page, "Refresh all values");
 

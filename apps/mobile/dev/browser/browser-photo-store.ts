@@ -1,6 +1,6 @@
 import type { PhotoStore } from "@/services/photo-store";
 
-const KEY_PREFIX = "dramworth-dev:photo:";
+export const PHOTO_KEY_PREFIX = "dramworth-dev:photo:";
 
 function storeBlob(name: string, blob: Blob): Promise<void> {
   return new Promise<string>((resolve, reject) => {
@@ -8,22 +8,22 @@ function storeBlob(name: string, blob: Blob): Promise<void> {
     reader.onload = () => resolve(reader.result as string);
     reader.onerror = () => reject(reader.error);
     reader.readAsDataURL(blob);
-  }).then((dataUrl) => localStorage.setItem(KEY_PREFIX + name, dataUrl));
+  }).then((dataUrl) => localStorage.setItem(PHOTO_KEY_PREFIX + name, dataUrl));
 }
 
 /** Keeps photos as data URLs in localStorage, which has room for a few dozen. */
 export const browserPhotoStore: PhotoStore = {
-  getPhotoUri: (name) => localStorage.getItem(KEY_PREFIX + name) ?? "",
+  getPhotoUri: (name) => localStorage.getItem(PHOTO_KEY_PREFIX + name) ?? "",
   copyPhoto: async (sourceUri, name) => storeBlob(name, await (await fetch(sourceUri)).blob()),
   readPhoto: async (name) => {
-    const dataUrl = localStorage.getItem(KEY_PREFIX + name);
+    const dataUrl = localStorage.getItem(PHOTO_KEY_PREFIX + name);
     return dataUrl === null ? null : new Uint8Array(await (await fetch(dataUrl)).arrayBuffer());
   },
   writePhoto: (name, bytes) =>
     storeBlob(name, new Blob([new Uint8Array(bytes)], { type: "image/jpeg" })),
-  deletePhoto: async (name) => localStorage.removeItem(KEY_PREFIX + name),
+  deletePhoto: async (name) => localStorage.removeItem(PHOTO_KEY_PREFIX + name),
   listPhotoNames: async () =>
     Object.keys(localStorage)
-      .filter((key) => key.startsWith(KEY_PREFIX))
-      .map((key) => key.slice(KEY_PREFIX.length)),
+      .filter((key) => key.startsWith(PHOTO_KEY_PREFIX))
+      .map((key) => key.slice(PHOTO_KEY_PREFIX.length)),
 };

@@ -1,12 +1,40 @@
+import { readFileSync } from "node:fs";
+
+import { PHOTO_KEY_PREFIX } from "@dev/browser/browser-photo-store";
+import { FAKE_UNITS_PER_EURO } from "@dev/fakes/valuation-clients";
+import { createSampleRecords, createSampleValuePoints } from "@dev/sample-collections";
+
+import { createCollectionEntries } from "@/__tests__/helpers/collection-fixtures";
+
 const SWIPE_STEP_COUNT = 8;
 
 export const STORAGE_SCENARIO = "bottle storage (reads after a reload)";
 
+const SAMPLE_PHOTO_NAMES = [
+  "springbank-15",
+  "macallan-18-sherry-oak",
+  "yamazaki-12",
+  "lagavulin-16",
+];
+
+function createSampleStorage() {
+  const records = createSampleRecords();
+  const photoEntries = SAMPLE_PHOTO_NAMES.map((name, index) => {
+    const photo = readFileSync(`${__dirname}/../../dev/sample-photos/${name}.jpg`, "base64");
+    return [PHOTO_KEY_PREFIX + records[index].bottle.photoPath, `data:image/jpeg;base64,${photo}`];
+  });
+  return {
+    ...createCollectionEntries(records, {
+      valuePoints: createSampleValuePoints(records),
+      rates: { date: "2000-01-01", unitsPerEuro: FAKE_UNITS_PER_EURO },
+    }),
+    ...Object.fromEntries(photoEntries),
+  };
+}
+
 /** Opens `path` with the developer menu's sample bottles stored. */
-export async function openWithSamples(app, page, path = "/collection", options = {}) {
-  await app.open(path, options);
-  await Promise.all([page.waitForEvent("load"), app.runDevAction("Add sample bottles")]);
-  await page.getByRole("heading").first().waitFor();
+export function openWithSamples(app, path = "/collection", { storage, ...options } = {}) {
+  return app.open(path, { ...options, storage: { ...createSampleStorage(), ...storage } });
 }
 
 export function getRow(page, name) {

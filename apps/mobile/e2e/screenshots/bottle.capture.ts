@@ -10,52 +10,52 @@ function getButton(app, page, key) {
 }
 
 test("auction price", async ({ app, page }) => {
-  await openWithSamples(app, page, AUCTION_BOTTLE);
+  await openWithSamples(app, AUCTION_BOTTLE);
   await app.captureScreenshots("bottle-auction");
 });
 
 test("retail price, just saved", async ({ app, page }) => {
-  await openWithSamples(app, page, "/bottle/sample-3?saved=1");
+  await openWithSamples(app, "/bottle/sample-3?saved=1");
   await app.captureScreenshots("bottle-retail-saved");
 });
 
 test("no price and no photo", async ({ app, page }) => {
-  await openWithSamples(app, page, "/bottle/sample-4");
+  await openWithSamples(app, "/bottle/sample-4");
   await app.captureScreenshots("bottle-unpriced");
 });
 
 test("Pro with one sale", async ({ app, page }) => {
   const options = { scenarios: { valuation: "1 sale" }, storage: PRO_STORAGE_ENTRIES };
-  await openWithSamples(app, page, AUCTION_BOTTLE, options);
+  await openWithSamples(app, AUCTION_BOTTLE, options);
   await getButton(app, page, "bottleDetail.refresh").click();
   await app.captureScreenshots("bottle-pro-refreshed");
 });
 
 test("refreshing", async ({ app, page }) => {
-  await openWithSamples(app, page, AUCTION_BOTTLE, { scenarios: { valuation: "slow" } });
+  await openWithSamples(app, AUCTION_BOTTLE, { scenarios: { valuation: "slow" } });
   await getButton(app, page, "bottleDetail.refresh").click();
   await app.captureScreenshots("bottle-refreshing");
 });
 
 test("refresh failed", async ({ app, page }) => {
-  await openWithSamples(app, page, AUCTION_BOTTLE, { scenarios: { valuation: "timeout" } });
+  await openWithSamples(app, AUCTION_BOTTLE, { scenarios: { valuation: "timeout" } });
   await getButton(app, page, "bottleDetail.refresh").click();
   await app.captureScreenshots("bottle-refresh-failed");
 });
 
 test("offline", async ({ app, page }) => {
-  await openWithSamples(app, page, AUCTION_BOTTLE, { scenarios: { network: "offline" } });
+  await openWithSamples(app, AUCTION_BOTTLE, { scenarios: { network: "offline" } });
   await app.captureScreenshots("bottle-offline");
 });
 
 test("editing notes", async ({ app, page }) => {
-  await openWithSamples(app, page, AUCTION_BOTTLE);
+  await openWithSamples(app, AUCTION_BOTTLE);
   await page.getByRole("textbox", { name: app.t("bottleDetail.notes") }).click();
   await app.captureScreenshots("bottle-editing");
 });
 
 test("failed edit", async ({ app, page }) => {
-  await openWithSamples(app, page, AUCTION_BOTTLE);
+  await openWithSamples(app, AUCTION_BOTTLE);
   await app.selectScenario(STORAGE_SCENARIO, "writes fail");
   await page.getByRole("textbox", { name: app.t("bottleDetail.notes") }).fill("Second shelf");
   await page.getByRole("alert").hover();
@@ -63,7 +63,7 @@ test("failed edit", async ({ app, page }) => {
 });
 
 test("currency of the price paid", async ({ app, page }) => {
-  await openWithSamples(app, page, AUCTION_BOTTLE);
+  await openWithSamples(app, AUCTION_BOTTLE);
   const name = app.t("bottleDetail.paidCurrency", { currency: "GBP" });
   await app.captureScreenshots("bottle-currency-menu", () =>
     openMenu(page, page.getByRole("button", { name })),
@@ -71,13 +71,13 @@ test("currency of the price paid", async ({ app, page }) => {
 });
 
 test("enlarged photo", async ({ app, page }) => {
-  await openWithSamples(app, page, AUCTION_BOTTLE);
+  await openWithSamples(app, AUCTION_BOTTLE);
   await getButton(app, page, "bottleDetails.viewPhoto").click();
   await app.captureScreenshots("bottle-photo");
 });
 
 test("delete confirmation", async ({ app, page }) => {
-  await openWithSamples(app, page, AUCTION_BOTTLE);
+  await openWithSamples(app, AUCTION_BOTTLE);
   await getButton(app, page, "bottleDetail.delete").click();
   await app.captureScreenshots("bottle-delete");
 });

@@ -19,32 +19,32 @@ test("empty", async ({ app }) => {
 });
 
 test("list with an unpriced bottle", async ({ app, page }) => {
-  await openWithSamples(app, page);
+  await openWithSamples(app);
   await app.captureScreenshots("collection-list");
 });
 
 test("sort menu", async ({ app, page }) => {
-  await openWithSamples(app, page);
+  await openWithSamples(app);
   await app.captureScreenshots("collection-sort-menu", () =>
     openMenu(page, getSortButton(app, page)),
   );
 });
 
 test("no search results", async ({ app, page }) => {
-  await openWithSamples(app, page);
+  await openWithSamples(app);
   await page.getByRole("searchbox").fill("Brora");
   await app.captureScreenshots("collection-no-results");
 });
 
 test("swiped row", async ({ app, page }) => {
-  await openWithSamples(app, page);
+  await openWithSamples(app);
   await dragRow(page, getRow(page, "Macallan"), 110);
   await app.captureScreenshots("collection-swiped-row");
 });
 
 test("undo", async ({ app, page }) => {
   await page.clock.install();
-  await openWithSamples(app, page);
+  await openWithSamples(app);
   await swipeRow(page, getRow(page, "Macallan"));
   await page.getByText(app.t("collection.undo"), { exact: true }).waitFor();
   // The undo period would end before the last screenshot.
@@ -53,25 +53,25 @@ test("undo", async ({ app, page }) => {
 });
 
 test("refreshing", async ({ app, page }) => {
-  await openWithSamples(app, page, "/collection", { scenarios: { valuation: "rate limited" } });
+  await openWithSamples(app, "/collection", { scenarios: { valuation: "rate limited" } });
   await page.getByRole("button", { name: app.t("refreshAll.action") }).click();
   await app.captureScreenshots("collection-refreshing");
 });
 
 test("refresh failed", async ({ app, page }) => {
-  await openWithSamples(app, page, "/collection", { scenarios: { valuation: "failure" } });
+  await openWithSamples(app, "/collection", { scenarios: { valuation: "failure" } });
   await page.getByRole("button", { name: app.t("refreshAll.action") }).click();
   await app.captureScreenshots("collection-refresh-failed");
 });
 
 test("offline", async ({ app, page }) => {
-  await openWithSamples(app, page, "/collection", { scenarios: { network: "offline" } });
+  await openWithSamples(app, "/collection", { scenarios: { network: "offline" } });
   await app.captureScreenshots("collection-offline");
 });
 
 test("unreadable bottle", async ({ app, page }) => {
   const scenarios = { [STORAGE_SCENARIO]: "a sample is unreadable" };
-  await openWithSamples(app, page, "/collection", { scenarios });
+  await openWithSamples(app, "/collection", { scenarios });
   await app.captureScreenshots("collection-unreadable-bottle");
 });
 
