@@ -16,6 +16,8 @@ logger = logging.getLogger(__name__)
 class ClientRateThrottle(ScopedRateThrottle):
     """Limits each client address to the rate of the view's `throttle_scope`."""
 
+    duration: int
+
     def allow_request(self, request: Request, view: "APIView") -> bool:
         try:
             return super().allow_request(request, view)

@@ -5,16 +5,26 @@ from dataclasses import dataclass
 
 import numpy as np
 
+from identification.ocr.age_numeral import is_age_numeral, propose_numeral_boxes, widen_box
 from identification.ocr.detector import TextDetector
-from identification.ocr.recognizer import TextRecognizer, estimate_cost
+from identification.ocr.recognizer import TextRecognizer, choose_input_width
 from identification.ocr.region import find_detail_region, find_label_region, rate_prominence
 from identification.ocr.runtime import BgrImage
 from identification.ocr.text_box import TextBox
-from identification.ocr.transcript import MIN_LEGIBLE_CONFIDENCE, Transcript
+from identification.ocr.transcript import MIN_FINAL_CONFIDENCE, Transcript
 from identification.text_line import TextLine
 
 # Of two lines of similar prominence, the shorter and cheaper one is read first.
 LENGTH_PENALTY_EXPONENT = 0.15
+# The fixed time of a recognizer call equals that of this many input columns.
+CALL_OVERHEAD_WIDTH = 32
+MAX_CANDIDATE_COUNT = 40
+MAX_WIDENED_DIGIT_COUNT = 3
+UPSIDE_DOWN_SAMPLE_SIZE = 3
+# Weights of the sample: upside-down text stays under the first, and turned it exceeds the second.
+MAX_UPSIDE_DOWN_WEIGHT = 25
+MIN_UPRIGHT_WEIGHT = 6
+MIN_UPSIDE_DOWN_WEIGHT_RATIO = 1.3
 
 
 @dataclass(frozen=True)
@@ -25,15 +35,15 @@ class ReadingPass:
     """The size of the detector's input."""
     width_budget: int
     """The total width of the recognizer's inputs, to which its time is proportional."""
-    width_scale: float
-    """The horizontal stretch of each line; condensed lettering needs more than 1."""
+    stroke_pitch: float
+    """The recognizer's columns per stroke of lettering: fewer are faster, more are safer."""
 
 
 PASSES = (
-    ReadingPass(label_padding=None, pixel_budget=200_000, width_budget=1900, width_scale=1.0),
-    ReadingPass(label_padding=1.2, pixel_budget=200_000, width_budget=4000, width_scale=1.15),
-    ReadingPass(label_padding=None, pixel_budget=600_000, width_budget=3000, width_scale=1.0),
-    ReadingPass(label_padding=0.5, pixel_budget=350_000, width_budget=3000, width_scale=1.15),
+    ReadingPass(label_padding=None, pixel_budget=200_000, width_budget=1900, stroke_pitch=14),
+    ReadingPass(label_padding=1.2, pixel_budget=200_000, width_budget=4000, stroke_pitch=20),
+    ReadingPass(label_padding=None, pixel_budget=500_000, width_budget=2500, stroke_pitch=20),
+    ReadingPass(label_padding=0.5, pixel_budget=350_000, width_budget=3000, stroke_pitch=24),
 )
 
 
@@ -44,25 +54,26 @@ class LabelReader:
 
     def read_passes(self, photo: BgrImage) -> Iterator[list[TextLine]]:
         """Yield all the lines known after each pass."""
-        transcript = Transcript()
-        boxes = self._run_pass(PASSES[0], photo, transcript, [])
-        if turn_count := transcript.count_quarter_turns():
-            photo, transcript = np.ascontiguousarray(np.rot90(photo, turn_count)), Transcript()
-            boxes = self._run_pass(PASSES[0], photo, transcript, [])
-        height, width = photo.shape[:2]
-        yield transcript.create_lines(width, height)
-        for reading_pass in PASSES[1:]:
-            boxes = self._run_pass(reading_pass, photo, transcript, boxes)
-            yield transcript.create_lines(width, height)
+        first_pass, *later_passes = PASSES
+        transcript = Transcript(photo)
+        boxes = self._run_pass(first_pass, transcript, [])
+        turn_count = transcript.count_quarter_turns()
+        if not turn_count:
+            yield transcript.create_lines()
+            turn_count = 2 if self._is_upside_down(transcript) else 0
+        if turn_count:
+            transcript = Transcript(np.ascontiguousarray(np.rot90(photo, turn_count)))
+            boxes = self._run_pass(first_pass, transcript, [])
+            yield transcript.create_lines()
+        for reading_pass in later_passes:
+            boxes = self._run_pass(reading_pass, transcript, boxes)
+            yield transcript.create_lines()
 
     def _run_pass(
-        self,
-        reading_pass: ReadingPass,
-        photo: BgrImage,
-        transcript: Transcript,
-        pending_boxes: list[TextBox],
+        self, reading_pass: ReadingPass, transcript: Transcript, pending_boxes: list[TextBox]
     ) -> list[TextBox]:
         """Add to `transcript`, and return the boxes that did not fit in the pass's budget."""
+        photo = transcript.photo
         if reading_pass.label_padding is None:
             region = find_detail_region(photo)
         else:
@@ -70,27 +81,48 @@ class LabelReader:
             region = find_label_region(photo, legible_boxes, reading_pass.label_padding)
         boxes = self._detector.detect_boxes(photo, region, reading_pass.pixel_budget)
         boxes += [box for box in pending_boxes if not any(map(box.is_same_line, boxes))]
+        boxes.sort(key=lambda box: -_rate_priority(box, photo.shape[1]))
 
         remaining_width = reading_pass.width_budget
         unread_boxes = []
-        for box in sorted(boxes, key=lambda box: -_rate_priority(box, photo.shape[1])):
+        for box in boxes[:MAX_CANDIDATE_COUNT]:
             if transcript.has_final_reading(box):
                 continue
-            cost = estimate_cost(box, reading_pass.width_scale)
-            if cost > remaining_width:
+            width = choose_input_width(photo, box, reading_pass.stroke_pitch)
+            if width + CALL_OVERHEAD_WIDTH > remaining_width:
                 unread_boxes.append(box)
                 continue
-            reading = self._recognizer.read_box(photo, box, reading_pass.width_scale)
-            transcript.add_reading(reading)
-            remaining_width -= cost
-            may_be_reversed = box.is_vertical or not transcript.get_legible_readings()
-            if may_be_reversed and reading.confidence < MIN_LEGIBLE_CONFIDENCE:
-                reversed_box = box.reverse_direction()
-                transcript.add_reading(
-                    self._recognizer.read_box(photo, reversed_box, reading_pass.width_scale)
-                )
-                remaining_width -= cost
+            readings = [self._recognizer.read_box(photo, box, width)]
+            # Vertical text can run up or down.
+            if box.is_vertical and readings[0].confidence < MIN_FINAL_CONFIDENCE:
+                readings.append(self._recognizer.read_box(photo, box.reverse_direction(), width))
+            transcript.add_reading(max(readings, key=lambda reading: reading.weight))
+            remaining_width -= len(readings) * (width + CALL_OVERHEAD_WIDTH)
+        self._recover_age_numerals(transcript)
         return unread_boxes
+
+    def _is_upside_down(self, transcript: Transcript) -> bool:
+        """The recognizer reads upside-down text as plausible fragments, so compare both ways."""
+        readings = sorted(transcript.readings, key=lambda reading: -reading.weight)
+        sample = readings[:UPSIDE_DOWN_SAMPLE_SIZE]
+        weight = sum(reading.weight for reading in sample)
+        if not sample or weight > MAX_UPSIDE_DOWN_WEIGHT:
+            return False
+        reversed_weight = sum(
+            self._recognizer.read_box(transcript.photo, reading.box.reverse_direction()).weight
+            for reading in sample
+        )
+        return reversed_weight > max(MIN_UPSIDE_DOWN_WEIGHT_RATIO * weight, MIN_UPRIGHT_WEIGHT)
+
+    def _recover_age_numerals(self, transcript: Transcript) -> None:
+        digits = [
+            item for item in transcript.readings if len(item.text) == 1 and is_age_numeral(item)
+        ]
+        box_groups = [[widen_box(digit.box)] for digit in digits[:MAX_WIDENED_DIGIT_COUNT]]
+        for boxes in [*box_groups, propose_numeral_boxes(transcript.readings)]:
+            readings = [self._recognizer.read_box(transcript.photo, box) for box in boxes]
+            if numerals := list(filter(is_age_numeral, readings)):
+                transcript.add_reading(max(numerals, key=lambda reading: reading.weight))
 
 
 def _rate_priority(box: TextBox, photo_width: int) -> float:

@@ -1,19 +1,23 @@
 """Reads one line of text with the PP-OCRv6 recognition model."""
 
+import re
 from dataclasses import dataclass
 
+import cv2
 import numpy as np
 
-from identification.ocr.runtime import BgrImage, create_session, resize_image, run_model
+from identification.ocr.runtime import BgrImage, create_session, run_model
 from identification.ocr.text_box import TextBox
 
 INPUT_HEIGHT = 48
 FRAME_WIDTH = 8
 MIN_INPUT_WIDTH = 32
 MAX_INPUT_WIDTH = 640
-# The fixed time of a model call equals that of this many columns.
-CALL_OVERHEAD_WIDTH = 32
 BLANK_INDEX = 0
+# A line's width moves this far from its natural width toward the width that its strokes need.
+STROKE_WIDTH_EXPONENT = 0.6
+MIN_WIDTH_SCALE = 0.6
+MAX_WIDTH_SCALE = 1.3
 
 
 @dataclass(frozen=True)
@@ -27,6 +31,10 @@ class Reading:
         """An estimate of the count of correct characters, for comparing readings of one line."""
         return len(self.text.replace(" ", "")) * self.confidence**3
 
+    @property
+    def has_short_number(self) -> bool:
+        return bool(re.search(r"\b\d\d?\b", self.text))
+
 
 class TextRecognizer:
     def __init__(self, thread_count: int) -> None:
@@ -34,9 +42,9 @@ class TextRecognizer:
         alphabet = self._session.get_modelmeta().custom_metadata_map["character"].splitlines()
         self._characters = ["", *alphabet, " "]
 
-    def read_box(self, photo: BgrImage, box: TextBox, width_scale: float) -> Reading:
-        width = _compute_input_width(box, width_scale)
-        strip = resize_image(box.crop_image(photo), width, INPUT_HEIGHT)
+    def read_box(self, photo: BgrImage, box: TextBox, input_width: int | None = None) -> Reading:
+        """Read the line scaled to `input_width`, by default to its natural proportions."""
+        strip = box.crop_image(photo, input_width or _compute_input_width(box), INPUT_HEIGHT)
         probabilities = run_model(self._session, strip, mean=127.5, deviation=127.5)
 
         # Greedy CTC decoding: the best class of each frame, without repeats and blanks.
@@ -47,11 +55,28 @@ class TextRecognizer:
         return Reading(box, text, confidence)
 
 
-def estimate_cost(box: TextBox, width_scale: float) -> int:
-    """Return the time that reading `box` takes, in columns of the model's input."""
-    return CALL_OVERHEAD_WIDTH + _compute_input_width(box, width_scale)
+def choose_input_width(photo: BgrImage, box: TextBox, stroke_pitch: float) -> int:
+    """Return a width that leaves about `stroke_pitch` columns per vertical stroke.
+
+    The model's time is proportional to its input's width. Widely spaced capitals stay legible
+    when squeezed, and condensed lettering reads better when stretched.
+    """
+    natural_width = _compute_input_width(box)
+    stroke_count = _count_strokes(box.crop_image(photo, natural_width, INPUT_HEIGHT))
+    scale = (stroke_count * stroke_pitch / natural_width) ** STROKE_WIDTH_EXPONENT
+    return _compute_input_width(box, min(max(scale, MIN_WIDTH_SCALE), MAX_WIDTH_SCALE))
 
 
-def _compute_input_width(box: TextBox, width_scale: float) -> int:
-    frame_count = round(width_scale * INPUT_HEIGHT * box.length / box.thickness / FRAME_WIDTH)
+def _count_strokes(strip: BgrImage) -> float:
+    """Return how often the strip's middle rows change from light to dark, on average."""
+    gray = cv2.cvtColor(strip, cv2.COLOR_BGR2GRAY).astype(np.float32)
+    contrast = gray - cv2.blur(gray, (INPUT_HEIGHT, INPUT_HEIGHT))
+    rows = contrast[INPUT_HEIGHT // 3 : 2 * INPUT_HEIGHT // 3 + 1 : 4]
+    noise_level = 0.3 * rows.std()
+    change_counts = [np.count_nonzero(np.diff(row[np.abs(row) > noise_level] > 0)) for row in rows]
+    return float(np.mean(change_counts)) / 2
+
+
+def _compute_input_width(box: TextBox, scale: float = 1) -> int:
+    frame_count = round(scale * INPUT_HEIGHT * box.length / box.thickness / FRAME_WIDTH)
     return min(max(frame_count * FRAME_WIDTH, MIN_INPUT_WIDTH), MAX_INPUT_WIDTH)

@@ -8,7 +8,7 @@ import cv2
 import numpy as np
 from numpy.typing import NDArray
 
-from identification.ocr.runtime import BgrImage
+from identification.ocr.runtime import BgrImage, resize_image
 
 Points = NDArray[np.float64]
 
@@ -67,18 +67,23 @@ class TextBox:
         distances = np.linalg.norm(offsets, axis=2).min(axis=1)
         return float(np.mean(distances < 0.4 * other.thickness))
 
-    def crop_image(self, photo: BgrImage) -> BgrImage:
-        """Return the text as a straight horizontal strip, at the photo's resolution."""
-        points = _resample_line(self.center_line, max(2, round(self.length)))
+    def crop_image(self, photo: BgrImage, width: int, height: int) -> BgrImage:
+        """Return the text as a straight horizontal strip of the given size."""
+        # Large text is sampled at the photo's resolution and then averaged, to avoid aliasing.
+        row_count = max(height, round(self.thickness))
+        column_count = round(width * row_count / height)
+        points = _resample_line(self.center_line, column_count)
         normals = _resample_values(
-            self.center_line, _compute_normals(self.center_line), len(points)
+            self.center_line, _compute_normals(self.center_line), column_count
         )
-        row_count = max(2, round(self.thickness))
         row_offsets = np.linspace(-self.thickness / 2, self.thickness / 2, row_count)
-        grid = points + row_offsets[:, np.newaxis, np.newaxis] * normals - 0.5
-        map_x, map_y = grid.transpose(2, 0, 1).astype(np.float32, order="C")
+        # OpenCV puts a pixel's center at integer coordinates.
+        map_x, map_y = (
+            (points[:, axis] - 0.5 + np.outer(row_offsets, normals[:, axis])).astype(np.float32)
+            for axis in (0, 1)
+        )
         strip = cv2.remap(photo, map_x, map_y, cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE)
-        return np.asarray(strip, np.uint8)
+        return resize_image(np.asarray(strip, np.uint8), width, height)
 
 
 def fit_text_box(core_pixels: Points, pixel_size: float) -> TextBox:

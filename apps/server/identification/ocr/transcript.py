@@ -4,6 +4,7 @@ import math
 from collections import Counter
 
 from identification.ocr.recognizer import Reading
+from identification.ocr.runtime import BgrImage
 from identification.ocr.text_box import TextBox
 from identification.text_line import TextLine
 
@@ -16,8 +17,9 @@ UPRIGHT_BIAS = 2
 
 
 class Transcript:
-    def __init__(self) -> None:
-        self._readings: list[Reading] = []
+    def __init__(self, photo: BgrImage) -> None:
+        self.photo = photo
+        self.readings: list[Reading] = []
 
     def has_final_reading(self, box: TextBox) -> bool:
         """Return whether the whole of `box` is already read with high confidence."""
@@ -29,15 +31,15 @@ class Transcript:
 
     def add_reading(self, reading: Reading) -> None:
         """Keep `reading` if it is better than the readings of the same line together."""
-        rivals = self._find_readings(reading.box)
+        rivals = [rival for rival in self._find_readings(reading.box) if _is_rival(reading, rival)]
         is_better = reading.weight > sum(rival.weight for rival in rivals)
         if is_better and reading.confidence >= MIN_CONFIDENCE:
-            self._readings = [*(kept for kept in self._readings if kept not in rivals), reading]
+            self.readings = [*(kept for kept in self.readings if kept not in rivals), reading]
 
     def get_legible_readings(self) -> list[Reading]:
         return [
             reading
-            for reading in self._readings
+            for reading in self.readings
             if reading.confidence > MIN_LEGIBLE_CONFIDENCE
             and len(reading.text) >= MIN_LEGIBLE_LENGTH
         ]
@@ -50,8 +52,9 @@ class Transcript:
             weights[turn_count] += len(reading.text) * (1 if turn_count else UPRIGHT_BIAS)
         return weights.most_common(1)[0][0]
 
-    def create_lines(self, photo_width: int, photo_height: int) -> list[TextLine]:
+    def create_lines(self) -> list[TextLine]:
         """Return the lines from top to bottom."""
+        photo_height, photo_width = self.photo.shape[:2]
         return [
             TextLine(
                 text=reading.text,
@@ -61,8 +64,21 @@ class Transcript:
                 width=reading.box.length / photo_width,
                 height=reading.box.thickness / photo_height,
             )
-            for reading in sorted(self._readings, key=lambda reading: reading.box.center[1])
+            for reading in sorted(self.readings, key=lambda reading: reading.box.center[1])
         ]
 
     def _find_readings(self, box: TextBox) -> list[Reading]:
-        return [reading for reading in self._readings if box.is_same_line(reading.box)]
+        return [reading for reading in self.readings if box.is_same_line(reading.box)]
+
+
+def _is_rival(first: Reading, second: Reading) -> bool:
+    return not (_has_skipped_number(first, second) or _has_skipped_number(second, first))
+
+
+def _has_skipped_number(reading: Reading, other: Reading) -> bool:
+    """The recognizer can skip a numeral in another size or color, as in "AGED  YEARS"."""
+    if reading.confidence < MIN_LEGIBLE_CONFIDENCE or other.text.isdecimal():
+        return False
+    if reading.text.isdecimal():
+        return reading.text not in other.text
+    return reading.has_short_number and not any(map(str.isdecimal, other.text))

@@ -1,3 +1,5 @@
+import threading
+from concurrent.futures import ThreadPoolExecutor
 from unittest.mock import Mock
 
 import pytest
@@ -26,3 +28,12 @@ def test_no_pass_starts_after_the_deadline(match_label, monkeypatch):
     services.identify_photo(create_label_jpeg())
 
     assert match_label.call_count == 1
+
+
+def test_all_requests_share_one_ocr_thread():
+    def get_ocr_thread_id(_):
+        return services.get_ocr_worker().run_task(threading.get_ident)
+
+    services.get_ocr_worker()
+    with ThreadPoolExecutor(4) as executor:
+        assert len(set(executor.map(get_ocr_thread_id, range(20)))) == 1

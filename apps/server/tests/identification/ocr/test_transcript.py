@@ -10,14 +10,14 @@ def create_box(left=0, right=200, center_y=50):
 
 
 def create_transcript(*readings):
-    transcript = Transcript()
+    transcript = Transcript(np.zeros((400, 400, 3), np.uint8))
     for reading in readings:
         transcript.add_reading(reading)
     return transcript
 
 
 def get_texts(*readings):
-    return [line.text for line in create_transcript(*readings).create_lines(400, 400)]
+    return [line.text for line in create_transcript(*readings).create_lines()]
 
 
 def test_more_confident_reading_of_a_line_is_kept():
@@ -54,3 +54,15 @@ def test_confident_fragment_is_read_again_in_a_longer_box():
     transcript = create_transcript(Reading(create_box(0, 120), "ARD", 0.99))
 
     assert not transcript.has_final_reading(create_box())
+
+
+def test_numeral_survives_a_line_that_skips_it():
+    numeral, line = Reading(create_box(85, 115), "10", 0.9), Reading(create_box(), "AGED YEARS", 1)
+
+    assert sorted(get_texts(numeral, line)) == sorted(get_texts(line, numeral)) == ["10", line.text]
+
+
+def test_numeral_is_replaced_by_a_line_that_contains_it():
+    assert get_texts(
+        Reading(create_box(85, 115), "10", 0.9), Reading(create_box(), "AGED 10 YEARS", 0.9)
+    ) == ["AGED 10 YEARS"]
