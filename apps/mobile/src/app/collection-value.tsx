@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { CollectionValueCard } from "@/components/charts/CollectionValueCard";
 import { EmptyState } from "@/components/EmptyState";
+import { PriceText } from "@/components/PriceText";
 import { MostValuableSection } from "@/components/pro/MostValuableSection";
 import { Screen } from "@/components/Screen";
 import { ScrollContent } from "@/components/ScrollContent";
@@ -30,9 +31,7 @@ function CollectionValue() {
     <>
       <View>
         <Text variant="overline">{t("collection.totalWorth")}</Text>
-        <Text variant="price" numberOfLines={1} adjustsFontSizeToFit>
-          {formatMoney(total, "always")}
-        </Text>
+        <PriceText>{formatMoney(total, "always")}</PriceText>
         <Text variant="secondary">{describeCounts(counts, t)}</Text>
       </View>
       <CollectionValueCard />

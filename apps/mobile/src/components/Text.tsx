@@ -7,7 +7,6 @@ import type { TextVariant } from "@/lib/theme/typography";
 const MUTED_VARIANTS: TextVariant[] = ["secondary", "overline", "caption"];
 // Display sizes are already large, so they follow the system font size only part of the way.
 const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = {
-  price: 1.2,
   bottleName: 1.4,
   title: 1.4,
   heading: 1.5,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { GradientCard } from "@/components/GradientCard";
 import { Icon } from "@/components/Icon";
+import { PriceText } from "@/components/PriceText";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useIsPro } from "@/hooks/use-is-pro";
@@ -28,9 +29,7 @@ export function CollectionSummary({ collectionTotal }: CollectionSummaryProps) {
         </Text>
         {bottleCount > 0 && <Icon name="chevron-right" size={22} color="onSummaryVariant" />}
       </View>
-      <Text variant="price" color="onSummary" numberOfLines={1} adjustsFontSizeToFit>
-        {formatMoney(total, "always")}
-      </Text>
+      <PriceText color="onSummary">{formatMoney(total, "always")}</PriceText>
       <Text variant="secondary" color="onSummaryVariant">
         {describeCounts(collectionTotal, t)}
       </Text>

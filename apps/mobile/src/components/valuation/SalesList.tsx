@@ -1,6 +1,7 @@
 import { FlatList, StyleSheet, View } from "react-native";
 import { Divider } from "react-native-paper";
 
+import { PriceText } from "@/components/PriceText";
 import { Text } from "@/components/Text";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useLocalizer } from "@/hooks/use-localizer";
@@ -37,9 +38,7 @@ export function SalesList({ sales, estimate }: SalesListProps) {
       ListHeaderComponent={
         <View style={styles.summary}>
           <Text variant="overline">{t("valueCard.auction")}</Text>
-          <Text variant="price" numberOfLines={1} adjustsFontSizeToFit>
-            {formatMoney({ amount: typical!, currency })}
-          </Text>
+          <PriceText>{formatMoney({ amount: typical!, currency })}</PriceText>
           <Text variant="secondary">{describePriceBasis(estimate, localizer)}</Text>
           <PriceRange estimate={estimate} />
         </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
+import { PriceText } from "@/components/PriceText";
 import { Text } from "@/components/Text";
 import { useDisplayMoney } from "@/hooks/use-display-money";
 import { useLocalizer } from "@/hooks/use-localizer";
@@ -47,11 +48,11 @@ export function ValueCard({ estimate, catalogId, showsDate = false, action }: Va
         </Text>
         <View style={styles.priceRow}>
           {isPriced ? (
-            <Text variant="price" numberOfLines={1} adjustsFontSizeToFit style={styles.price}>
+            <PriceText>
               {formatMoney(
                 toDisplayMoney({ amount: estimate.typical!, currency: estimate.currency }),
               )}
-            </Text>
+            </PriceText>
           ) : (
             <Text variant="title" style={styles.unpriced}>
               {t("valueCard.none")}
@@ -91,7 +92,6 @@ const styles = StyleSheet.create({
     columnGap: 8,
     marginBottom: 2,
   },
-  price: { maxWidth: "100%" },
   unpriced: { maxWidth: "100%", marginVertical: 6 },
   listingsButton: { marginBottom: 4 },
 });

@@ -12,7 +12,7 @@ const DATE_STYLES = {
 
 export type DateStyle = keyof typeof DATE_STYLES;
 
-/** "auto" omits the minor units of a whole amount. */
+/** "auto" omits the minor units of a whole amount, and rounds one of 10,000 or more. */
 type MinorUnitDisplay = "auto" | "always";
 
 export type Formatters = {
@@ -28,6 +28,7 @@ export type Formatters = {
   formatDate: (date: Date | string, style?: DateStyle) => string;
 };
 
+const MIN_ROUNDED_VALUE = 10_000;
 const NO_FRACTION = { minimumFractionDigits: 0, maximumFractionDigits: 0 };
 const NON_GREGORIAN_REGION = /-(AF|IR|SA|TH)$/;
 const DIRECTION_MARKS = /[\u200e\u200f\u061c]/g;
@@ -82,7 +83,8 @@ export function createFormatters(locale: string, isRtl: boolean): Formatters {
       isolateIfRtl(formatDigits(ratio, { style: "percent", maximumFractionDigits })),
     formatMoney: ({ amount, currency }, minorUnits = "auto") => {
       const value = toMajorUnits({ amount: Math.round(amount), currency });
-      const isWhole = minorUnits === "auto" && Number.isInteger(value);
+      const isWhole =
+        minorUnits === "auto" && (Number.isInteger(value) || Math.abs(value) >= MIN_ROUNDED_VALUE);
       const digitCount = isWhole ? 0 : getCurrencyExponent(currency);
       const fraction = { minimumFractionDigits: digitCount, maximumFractionDigits: digitCount };
       return isolateIfRtl(formatDigits(value, { style: "currency", currency, ...fraction }));

@@ -8,6 +8,8 @@ test.each([
   [22050, "auto", "£220.50"],
   [22000, "always", "£220.00"],
   [21999.6, "auto", "£220"],
+  [1234560, "auto", "£12,346"],
+  [1234560, "always", "£12,345.60"],
 ])("%d pence with %s minor units is %s", (amount, minorUnits, expected) => {
   expect(british.formatMoney({ amount, currency: "GBP" }, minorUnits)).toBe(expected);
 });
