@@ -5,6 +5,7 @@ import { OptionMenu } from "@/components/collection/OptionMenu";
 import { MoneyField } from "@/components/MoneyField";
 import { Text } from "@/components/Text";
 import { useBottleDraft } from "@/hooks/use-bottle-draft";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useAppStore } from "@/hooks/use-stores";
 import type { BottleRecord } from "@/lib/collection/bottle";
@@ -22,6 +23,7 @@ export function PricePaidField({ record }: PricePaidFieldProps) {
   const localizer = useLocalizer();
   const { t, locale } = localizer;
   const displayCurrency = useAppStore("settings", (state) => state.currency);
+  const isNarrow = useIsNarrow();
   const draft = useBottleDraft(record.bottle, "pricePaid");
   const pricePaid = draft.value;
   const [currency, setCurrency] = useState(pricePaid?.currency ?? displayCurrency);
@@ -44,8 +46,8 @@ export function PricePaidField({ record }: PricePaidFieldProps) {
   return (
     <View style={styles.field}>
       <Text variant="section">{t("bottleDetail.pricePaid")}</Text>
-      <View style={styles.row}>
-        <View style={styles.amount}>
+      <View style={isNarrow ? styles.field : styles.row}>
+        <View style={!isNarrow && styles.amount}>
           <MoneyField
             isLabelHidden
             label={t("bottleDetail.pricePaid")}
@@ -82,5 +84,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 8 },
   amount: { flex: 1 },
   // Centers the 44-point button on the 48-point field.
-  currency: { marginTop: 2 },
+  currency: { alignSelf: "flex-start", marginTop: 2 },
 });

@@ -19,31 +19,34 @@ export function QuantityStepper({ bottle }: QuantityStepperProps) {
       <Text variant="strong" style={styles.label}>
         {t("bottleDetail.quantity")}
       </Text>
-      <IconButton
-        icon="minus"
-        color="primary"
-        label={t("bottleDetail.decreaseQuantity")}
-        isDisabled={bottle.quantity <= MIN_QUANTITY}
-        onPress={() => changeQuantity(bottle.id, -1)}
-        style={buttonStyle}
-      />
-      <Text variant="heading" aria-live="polite" isCentered style={styles.quantity}>
-        {formatNumber(bottle.quantity)}
-      </Text>
-      <IconButton
-        icon="plus"
-        color="primary"
-        label={t("bottleDetail.increaseQuantity")}
-        isDisabled={bottle.quantity >= MAX_QUANTITY}
-        onPress={() => changeQuantity(bottle.id, 1)}
-        style={buttonStyle}
-      />
+      <View style={styles.stepper}>
+        <IconButton
+          icon="minus"
+          color="primary"
+          label={t("bottleDetail.decreaseQuantity")}
+          isDisabled={bottle.quantity <= MIN_QUANTITY}
+          onPress={() => changeQuantity(bottle.id, -1)}
+          style={buttonStyle}
+        />
+        <Text variant="heading" aria-live="polite" isCentered style={styles.quantity}>
+          {formatNumber(bottle.quantity)}
+        </Text>
+        <IconButton
+          icon="plus"
+          color="primary"
+          label={t("bottleDetail.increaseQuantity")}
+          isDisabled={bottle.quantity >= MAX_QUANTITY}
+          onPress={() => changeQuantity(bottle.id, 1)}
+          style={buttonStyle}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 4 },
-  label: { flex: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 8 },
+  label: { flexGrow: 1 },
+  stepper: { flexDirection: "row", alignItems: "center", gap: 4 },
   quantity: { minWidth: 40 },
 });

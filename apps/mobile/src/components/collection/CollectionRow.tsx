@@ -6,6 +6,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { usePhotoUri } from "@/hooks/use-collection";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useLocalizer } from "@/hooks/use-localizer";
 import type { BottleRecord } from "@/lib/collection/bottle";
 import { getAgeLabel, getBottleName, joinFacts } from "@/lib/collection/bottle-name";
@@ -28,6 +29,7 @@ export const CollectionRow = memo(function CollectionRow({
 }: CollectionRowProps) {
   const { colors } = useAppTheme();
   const { t } = useLocalizer();
+  const isNarrow = useIsNarrow();
   const { bottle } = record;
   const photoUri = usePhotoUri(bottle.photoPath);
   const surfaceStyle = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
@@ -56,8 +58,9 @@ export const CollectionRow = memo(function CollectionRow({
                 bottle.bottling,
               ])}
             </Text>
+            {isNarrow && <RowValue record={record} style={styles.valueBelow} />}
           </View>
-          <RowValue record={record} />
+          {!isNarrow && <RowValue record={record} style={styles.valueBeside} />}
         </Touchable>
       </View>
     </SwipeToDelete>
@@ -74,4 +77,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   titles: { flex: 1, gap: 1 },
+  valueBeside: { maxWidth: "42%", alignItems: "flex-end", gap: 2 },
+  valueBelow: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 8 },
 });

@@ -1,5 +1,5 @@
 import { isThisYear } from "date-fns";
-import { StyleSheet, View } from "react-native";
+import { View, type ViewStyle } from "react-native";
 
 import { Text } from "@/components/Text";
 import { useDisplayMoney } from "@/hooks/use-display-money";
@@ -8,10 +8,10 @@ import type { BottleRecord } from "@/lib/collection/bottle";
 import { joinFacts } from "@/lib/collection/bottle-name";
 import { getSnapshotValue } from "@/lib/collection/collection-total";
 
-type RowValueProps = { record: BottleRecord };
+type RowValueProps = { record: BottleRecord; style: ViewStyle };
 
 /** The value of one bottle and the date of its snapshot. */
-export function RowValue({ record }: RowValueProps) {
+export function RowValue({ record, style }: RowValueProps) {
   const { t, formatDate, formatMoney } = useLocalizer();
   const toDisplayMoney = useDisplayMoney();
   const { bottle, snapshot } = record;
@@ -19,9 +19,9 @@ export function RowValue({ record }: RowValueProps) {
   const isAwaitingValue = !snapshot && bottle.catalogId !== null;
 
   return (
-    <View style={styles.column}>
+    <View style={style}>
       {value ? (
-        <Text variant="rowPrice" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="rowPrice" maxFontSizeMultiplier={1.6}>
           {formatMoney(toDisplayMoney(value))}
         </Text>
       ) : (
@@ -40,5 +40,3 @@ export function RowValue({ record }: RowValueProps) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ column: { maxWidth: "38%", alignItems: "flex-end", gap: 2 } });

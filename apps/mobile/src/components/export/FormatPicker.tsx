@@ -5,6 +5,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import type { ExportFormat } from "@/hooks/use-export";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { CARD_RADIUS } from "@/lib/theme/theme";
 
@@ -22,10 +23,15 @@ type FormatPickerProps = {
 export function FormatPicker({ value, isDisabled, onChange }: FormatPickerProps) {
   const { colors } = useAppTheme();
   const { t } = useLocalizer();
+  const isNarrow = useIsNarrow();
   const selectedStyle = { borderColor: colors.primary, backgroundColor: colors.primaryContainer };
 
   return (
-    <View role="radiogroup" aria-label={t("export.format")} style={styles.options}>
+    <View
+      role="radiogroup"
+      aria-label={t("export.format")}
+      style={[styles.options, !isNarrow && styles.row]}
+    >
       {OPTIONS.map(({ format, name, icon, hint }) => {
         const isSelected = format === value;
         return (
@@ -37,6 +43,7 @@ export function FormatPicker({ value, isDisabled, onChange }: FormatPickerProps)
             onPress={() => onChange(format)}
             style={[
               styles.option,
+              !isNarrow && styles.column,
               isSelected ? selectedStyle : { borderColor: colors.outlineVariant },
             ]}
           >
@@ -54,7 +61,9 @@ export function FormatPicker({ value, isDisabled, onChange }: FormatPickerProps)
 }
 
 const styles = StyleSheet.create({
-  options: { flexDirection: "row", gap: 12 },
-  option: { flex: 1, padding: 12, borderWidth: 2, borderRadius: CARD_RADIUS },
+  options: { gap: 12 },
+  row: { flexDirection: "row" },
+  column: { flex: 1 },
+  option: { padding: 12, borderWidth: 2, borderRadius: CARD_RADIUS },
   icons: { flexDirection: "row", justifyContent: "space-between", marginBottom: 6 },
 });

@@ -8,10 +8,13 @@ import { ListRow } from "@/components/ListRow";
 import { Section } from "@/components/Section";
 import { Text } from "@/components/Text";
 import { usePhotoUri } from "@/hooks/use-collection";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { type PricedLine, selectMostValuable } from "@/lib/charts/most-valuable";
-import { getBottleName } from "@/lib/collection/bottle-name";
+import { getBottleName, joinFacts } from "@/lib/collection/bottle-name";
 import type { CollectionLine } from "@/lib/collection/collection-total";
+
+const MAX_TRAILING_LENGTH = 12;
 
 type MostValuableSectionProps = { lines: CollectionLine[] };
 
@@ -38,16 +41,16 @@ function MostValuableRow({ bottle, lineTotal }: PricedLine) {
   const { t, formatMoney } = useLocalizer();
   const router = useRouter();
   const photoUri = usePhotoUri(bottle.photoPath);
+  const isNarrow = useIsNarrow();
+  const total = formatMoney(lineTotal);
+  const isTotalBelow = isNarrow || total.length > MAX_TRAILING_LENGTH;
+  const count = t("collection.bottleCount", { count: bottle.quantity });
   return (
     <ListRow
       leading={<BottleThumbnail photoUri={photoUri} width={36} />}
       title={getBottleName(bottle)}
-      subtitle={t("collection.bottleCount", { count: bottle.quantity })}
-      trailing={
-        <Text variant="rowPrice" maxFontSizeMultiplier={1.3}>
-          {formatMoney(lineTotal)}
-        </Text>
-      }
+      subtitle={joinFacts([isTotalBelow && total, count, bottle.bottling])}
+      trailing={isTotalBelow ? undefined : <Text variant="rowPrice">{total}</Text>}
       onPress={() => router.navigate(`/bottle/${bottle.id}`)}
     />
   );
