@@ -52,6 +52,7 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },
+    { name: "benchmark", testMatch: "*.benchmark.ts" },
     ...Object.entries(SCREENSHOT_LOCALES).map(([language, locale]) => ({
       name: `screenshots-${language}`,
       testMatch: "*.capture.ts",
