@@ -10,7 +10,8 @@ export function createBrowserLayoutDirection(): LayoutDirection {
   const isRtl = (localStorage.getItem(DIRECTION_KEY) ?? getLocales()[0].textDirection) === "rtl";
   document.dir = isRtl ? "rtl" : "ltr";
   // react-native-web's I18nManager is a stub, and libraries mirror themselves by reading it.
-  Object.assign(I18nManager, { isRTL: isRtl, getConstants: () => ({ isRTL: isRtl }) });
+  // Paper reads `getConstants` to undo a phone's swap of left and right, which a browser lacks.
+  Object.assign(I18nManager, { isRTL: isRtl });
   return {
     isRtl,
     setRtl: (isNextRtl) => localStorage.setItem(DIRECTION_KEY, isNextRtl ? "rtl" : "ltr"),
