@@ -34,16 +34,26 @@ def is_same_abv(abv: float, other_abv: float) -> bool:
     return abs(abv - other_abv) <= ABV_TOLERANCE
 
 
-def is_compatible_abv(abv: float, other_abv: float) -> bool:
+def _is_compatible_abv(abv: float, other_abv: float) -> bool:
     low, high = EXPORT_ABV_RANGE
     return is_same_abv(abv, other_abv) or (low <= abv <= high and low <= other_abv <= high)
 
 
 def agrees_in_abv(title: Title, entry: StarterEntry) -> bool:
     entry_abv = entry.bottling.abv
-    if entry_abv is None or not title.abv_options:
+    if not title.abv_options:
         return True
-    return any(is_compatible_abv(abv, entry_abv) for abv in title.abv_options)
+    if entry_abv is None:
+        return min(title.abv_options) < MIN_CASK_STRENGTH_ABV or not _is_diluted(entry)
+    return any(_is_compatible_abv(abv, entry_abv) for abv in title.abv_options)
+
+
+def _is_diluted(entry: StarterEntry) -> bool:
+    """Return whether the entry has no ABV only because markets or years differ: Laphroaig 10."""
+    identity = entry.identity
+    is_core_release = entry.bottling.prior > MAX_LIMITED_RELEASE_PRIOR or identity.era
+    is_cask_strength = CASK_STRENGTH in entry.allowed_terms
+    return bool(identity.age_years and is_core_release) and not is_cask_strength
 
 
 def is_one_off(entry: StarterEntry) -> bool:
@@ -135,12 +145,15 @@ def is_bottled_in_era(title: Title, entry: StarterEntry) -> bool:
 
 def is_current_bottling(title: Title, entry: StarterEntry) -> bool:
     """Return whether the title only dates a recent bottle of a regular release: "bottled 2023"."""
-    year = title.attributes.bottling_year or 0
-    source = title.attributes.sources.get("bottling_year", "").lower()
+    years = title.identity.years
+    source = title.attributes.sources.get("bottling_year", "")
+    # A year without a keyword of its own takes that of the name: "Special Release 2021".
+    wording = title.name if source.isdigit() or not source else source
     return (
-        year >= MIN_CURRENT_BOTTLING_YEAR
-        and title.identity.years == {year}
-        and not re.search("release|edition", f"{source} {title.name.lower()}")
+        len(years) == 1
+        and min(years) >= MIN_CURRENT_BOTTLING_YEAR
+        and not (title.has_leading_year or title.get_stated_vintage())
+        and not re.search("release|edition", wording, re.IGNORECASE)
         and not entry.identity.years
         and entry.bottling.prior > MAX_ONE_OFF_PRIOR
         # Without an ABV the entry stands for batches, which their year tells apart.

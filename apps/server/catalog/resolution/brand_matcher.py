@@ -45,6 +45,7 @@ class BrandMatcher:
             for entry in self._entries_by_bottler[None]
             if entry.identity.terms.distinctive - COMMON_TERMS
         }
+        self.has_malt = "malt" in self.official_names
         current = [entry for entry in self._entries_by_bottler[None] if not entry.bottling.edition]
         is_only_release = len(current) == 1 and current[0].bottling.prior >= MIN_CORE_RANGE_PRIOR
         self._only_release = current[0] if is_only_release else None

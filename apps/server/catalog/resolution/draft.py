@@ -31,11 +31,11 @@ class Draft:
     """Whether a starter bottling differs from this one in ABV alone."""
 
 
-def build_draft(title: Title, candidates: list[Candidate]) -> Draft:
+def build_draft(title: Title, candidates: list[Candidate], brand_has_malt: bool) -> Draft:
     base = _find_base(title, candidates)
     if base and title.identity.age_years is None:
         title = replace(title, identity=replace(title.identity, age_years=base.identity.age_years))
-    catalog_id = build_catalog_id(_reduce_identity(title, base))
+    catalog_id = build_catalog_id(_reduce_identity(title, base, brand_has_malt))
     abv = _get_abv(title)
     is_strength_variant = abv is not None and any(
         agrees_apart_from_abv(title, candidate, candidates) for candidate in candidates
@@ -86,7 +86,7 @@ def _find_base(title: Title, candidates: list[Candidate]) -> StarterEntry | None
     return base
 
 
-def _reduce_identity(title: Title, base: StarterEntry | None) -> Identity:
+def _reduce_identity(title: Title, base: StarterEntry | None, brand_has_malt: bool) -> Identity:
     """Keep only what every house states, so that all spellings of a release share one id."""
     identity, attributes = title.identity, title.attributes
     if attributes.smws_code:
@@ -99,6 +99,9 @@ def _reduce_identity(title: Title, base: StarterEntry | None) -> Identity:
         return replace(identity, terms=Terms(), age_years=None, bottler=bottler)
 
     terms = (base.identity if base else identity).terms.distinctive - {str(identity.age_years)}
+    if brand_has_malt and not base:
+        # "Single Malt" goes without saying, so only "Grain" tells Fuji's two 30 Year Olds apart.
+        terms |= identity.terms.descriptive & {"grain"}
     if identity.cask_number:
         terms -= {"single", CASK_STRENGTH}
     if identity.bottler and attributes.vintage:

@@ -12,11 +12,12 @@ from catalog.models import Brand
 from catalog.resolution.lot_size import get_lot_volume, has_imperial_size
 from catalog.resolution.outcomes import SkippedLotError, SkipReason
 from catalog.resolution.title_noise import remove_noise
-from catalog.terms import AMERICAN_COUNTRY, build_terms, canonicalize_words
+from catalog.terms import AMERICAN_COUNTRY, CASK_STRENGTH, build_terms, canonicalize_words
 from catalog.text import normalize_text, tokenize_text
 
 # Britain and the United States changed to metric bottles in 1980.
 IMPERIAL_ERA = "pre-1980"
+MIN_IMPLIED_CASK_STRENGTH_ABV = 55
 
 _OFFICIAL_PATTERN = re.compile(r"\b(?:original|official|distillery) bottling\b", re.IGNORECASE)
 _OLD_LABEL_PATTERN = re.compile(
@@ -81,6 +82,11 @@ def read_title(
     return [_build_title(brand, text, reading, folded_size, abv) for reading in readings]
 
 
+def states_abv(title: str, brand: Brand) -> bool:
+    """Return whether `title` gives one ABV. On Scotch, "100 Proof" is either 50% or 57%."""
+    return len(_get_abv_options(parse_attributes(remove_noise(title)), brand, None)) == 1
+
+
 def _add_age_unit(text: str) -> str | None:
     aged_text, count = _LEADING_AGE_PATTERN.subn(r"\1 Year Old ", text)
     return aged_text if count else None
@@ -110,6 +116,9 @@ def _build_title(
         implied_words.append(f"{attributes.proof:g}")
     elif abv_options and brand.country == AMERICAN_COUNTRY:
         implied_words.append(f"{abv_options[0] * 2:g}")
+
+    if abv_options and min(abv_options) >= MIN_IMPLIED_CASK_STRENGTH_ABV:
+        implied_words.append(CASK_STRENGTH)
 
     years = frozenset(year for year in (attributes.vintage, attributes.bottling_year) if year)
     if attributes.batch and not attributes.batch.isdigit():

@@ -1,6 +1,7 @@
 import html
 from collections import defaultdict
 from collections.abc import Iterable
+from functools import lru_cache
 
 from catalog.drink_type import find_other_drink
 from catalog.models import Bottling, Brand
@@ -34,8 +35,7 @@ class TitleClassifier:
         """Return the starter bottling, the bottling to create, or why there is neither."""
         if len(title) + len(size) > MAX_TITLE_LENGTH:
             return SkipReason.TITLE_TOO_LONG
-        text = normalize_lot_wording(_clean_cell(title))
-        folded_size = fold_text(normalize_lot_wording(_clean_cell(size)))
+        text, folded_size = _clean_cell(title), _fold_size(size)
         try:
             check_lot_condition(fold_text(text), folded_size)
             for branded_title in self._brand_finder.split_title(text):
@@ -64,7 +64,7 @@ class TitleClassifier:
         if matcher.lists_several_releases(title):
             raise SkippedLotError(SkipReason.MULTIPLE_BOTTLES)
         matcher.check_unambiguous(title, candidates)
-        return build_draft(title, candidates)
+        return build_draft(title, candidates, matcher.has_malt)
 
     def _get_matcher(self, brand: Brand) -> BrandMatcher:
         if brand.pk not in self._matchers:
@@ -74,4 +74,10 @@ class TitleClassifier:
 
 def _clean_cell(text: str) -> str:
     # PostgreSQL cannot store NUL, which the parser also uses to mark consumed text.
-    return " ".join(clean_text(html.unescape(text)).replace("\x00", " ").split())
+    words = clean_text(html.unescape(text)).replace("\x00", " ").split()
+    return normalize_lot_wording(" ".join(words))
+
+
+@lru_cache(maxsize=1024)
+def _fold_size(size: str) -> str:
+    return fold_text(_clean_cell(size))

@@ -1,12 +1,15 @@
 import re
 from functools import cached_property
+from pathlib import Path
 
+from catalog.data_files import read_data_rows
 from catalog.models import Bottling, BottlingAlias
-from catalog.resolution import BottlingResolver, Resolution
+from catalog.resolution import BottlingResolver, Resolution, SkipReason
 from pricing.importing.errors import InvalidCellError
 from pricing.importing.price_lists import ExcludedProductError, Product
 from pricing.models import RetailExclusion
 
+DATA_DIRECTORY = Path(__file__).parent.parent / "data"
 # At auction a bottle counts with or without extras, but a shop prices the pack on its own.
 GIFT_PACK = re.compile(r"\b(?:gift|vap|pack|set|glass(?:es)?|gls|flask)\b|\bw/", re.IGNORECASE)
 
@@ -18,6 +21,15 @@ class ProductMatcher:
         self._age_by_id = dict(Bottling.objects.values_list("id", "age_years"))
         self._current_id_by_merged_id = dict(BottlingAlias.objects.values_list("id", "bottling_id"))
         self._exclusions = set(RetailExclusion.objects.values_list("bottling_id", "source"))
+        listings = read_data_rows(
+            DATA_DIRECTORY, "unreliable_listings.csv", ("source", "catalog_id", "reason")
+        )
+        self._reasons_by_listing = {
+            (row.cells["catalog_id"], row.cells["source"]): row.cells["reason"] for row in listings
+        }
+        # Such an entry stands for every release of a bottler's series.
+        series = Bottling.objects.exclude(bottler="").filter(age_years=None, vintage=None, abv=None)
+        self._series_ids = set(series.filter(edition="").values_list("id", flat=True))
 
     @cached_property
     def _resolver(self) -> BottlingResolver:
@@ -31,6 +43,8 @@ class ProductMatcher:
             raise InvalidCellError("catalog_id", catalog_id, "is not in the catalog")
         if (catalog_id, product.source.name) in self._exclusions:
             raise ExcludedProductError("excluded by the operator")
+        if reason := self._reasons_by_listing.get((catalog_id, product.source.name)):
+            raise ExcludedProductError(f"unreliable listing: {reason}")
         return catalog_id
 
     def _match_name(self, product: Product) -> str:
@@ -45,6 +59,8 @@ class ProductMatcher:
         resolution = self._resolve_title(product.name, product)
         if resolution.catalog_id is None:
             raise ExcludedProductError(resolution.reason)
+        if resolution.catalog_id in self._series_ids:
+            raise ExcludedProductError(SkipReason.AMBIGUOUS)
         age_years = self._age_by_id[resolution.catalog_id]
         if product.age_years and age_years and product.age_years != age_years:
             raise ExcludedProductError(f"another age: {product.age_years} years")

@@ -4,15 +4,15 @@ from functools import cache
 
 from django.db.models import Exists, OuterRef
 
-from catalog.attributes import parse_attributes
 from catalog.models import Bottling
+from catalog.resolution import states_abv
 from catalog.strength_variants import get_or_create_variant, retire_plain_id
 from pricing.models import AuctionSale, LotCorrection
 
 
 def split_sales_by_abv(plain_id: str) -> list[AuctionSale]:
     """Move each sale to the variant that its title states, and return the moved sales."""
-    bottling = Bottling.objects.get(id=plain_id)
+    bottling = Bottling.objects.select_related("brand").get(id=plain_id)
     corrections = LotCorrection.objects.filter(
         auction_house=OuterRef("auction_house"), lot_id=OuterRef("lot_id")
     )
@@ -23,7 +23,7 @@ def split_sales_by_abv(plain_id: str) -> list[AuctionSale]:
         return get_or_create_variant(bottling, bottling.abv if has_stated_abv else None).id
 
     variant_ids = {
-        sale.id: get_variant_id(parse_attributes(sale.title).abv is not None)
+        sale.id: get_variant_id(states_abv(sale.title, bottling.brand))
         for sale in sales
         if not sale.is_corrected
     }

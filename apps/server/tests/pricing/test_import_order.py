@@ -8,7 +8,7 @@ from django.core.management import call_command
 from catalog.selectors import get_bottling, get_catalog_version
 from catalog.services import merge_bottlings
 from pricing.models import AuctionSale
-from tests.factories import create_bottling
+from tests.factories import create_bottling, create_brand
 from tests.pricing.factories import format_lot_row
 
 NAME = "Ardbeg 1972 Adelphi 28 Year Old"
@@ -79,6 +79,15 @@ def test_plain_id_keeps_resolving_to_its_first_lot(import_lots, lots):
     import_lots(*lots[1:])
 
     assert get_lot_ids(first_outcome["catalog_id"]) == {first_outcome["lot_id"]}
+
+
+def test_proof_that_may_be_british_counts_as_no_strength(import_lots):
+    create_brand("Ardbeg", country="Scotland")
+    titles = [f"Ardbeg 1972 Cask #12 {strength}" for strength in ("46%", "100 Proof", "48%")]
+
+    import_lots(*(format_lot_row(lot_id=title, title=title) for title in titles))
+
+    assert get_lot_ids("ardbeg-1972-cask-12-abv-unstated") == {titles[1]}
 
 
 def test_variants_show_their_strength(import_lots):

@@ -186,6 +186,23 @@ def test_oregon_age_column_tells_siblings_apart(import_prices):
     assert RetailPrice.objects.get().bottling.age_years == 10
 
 
+def test_series_of_an_independent_bottler_gets_no_price(import_prices):
+    create_bottling("Ardbeg", expression="Connoisseurs Choice", bottler="Gordon & MacPhail")
+
+    row = BC_ROW.replace("10 YEAR OLD", "G&M CONNOISSEURS CHOICE")
+    (outcome,) = import_prices("bc", BC_HEADER, row)
+
+    assert outcome["reason"] == "ambiguous title"
+
+
+def test_listing_that_is_known_to_be_unreliable_is_skipped(import_prices):
+    create_bottling("Shelter Point", id="shelter-point-10yo", age_years=10)
+
+    (outcome,) = import_prices("bc", BC_HEADER, BC_ROW.replace("ARDBEG", "SHELTER POINT"))
+
+    assert outcome["reason"].startswith("unreliable listing")
+
+
 def test_exclusion_deletes_the_price_and_survives_the_next_import(import_prices, bottling):
     import_prices("bc", BC_HEADER, BC_ROW)
     call_command("exclude_retail_price", BC_SOURCE, bottling.id)

@@ -53,10 +53,17 @@ def test_variant_never_joins_the_standard_bottle(resolver, suffix):
         "Ardbeg 8 Year Old Cask Strength bottled 2022",
         "Chichibu 2009 Chibidaru",
         "Ardbeg Smoketrails 70cl",
+        "Glenfiddich 18 Year Old 58.8%",
     ],
 )
-def test_year_or_size_that_tells_releases_apart_creates_a_bottling(resolver, title):
+def test_attribute_that_tells_releases_apart_creates_a_bottling(resolver, title):
     assert resolver.resolve_title(title).status == Status.CREATED
+
+
+def test_malt_and_grain_of_one_name_stay_apart(resolver):
+    malt = import_title(resolver, "Nikka Discovery Single Malt")
+
+    assert import_title(resolver, "Nikka Discovery Single Grain") != malt
 
 
 def test_pure_malt_label_never_joins_the_current_scotch(resolver):

@@ -61,6 +61,8 @@ def test_recent_bottling_year_of_a_regular_release_matches_it(resolver, suffix):
     [
         ("Ardbeg Traigh Bhan TB/02-18.09.00/20.JT", "ardbeg-bhan-2"),
         ("Booker's 2022-02 'The Lumberyard Batch'", "bookers-lumberyard"),
+        ("Ardbeg Uigeadail (2022)", "ardbeg-uigeadail"),
+        ("Macallan Edition No.6 bottled 2020", "macallan-edition-6"),
         ("Laphroaig Cairdeas 2019 Triple Wood", "cairdeas"),
         ("Lagavulin 16 Year Old 1980's", "lagavulin-16-1980s"),
         ("Lagavulin 16 Year Old '80s", "lagavulin-16-1980s"),
@@ -116,6 +118,13 @@ def test_brand_is_found_after_other_words_and_in_native_script(resolver, title, 
 )
 def test_title_may_omit_what_only_one_release_can_be(resolver, title, expected_id):
     assert_match(resolver.resolve_title(title), expected_id)
+
+
+@pytest.mark.parametrize(
+    ("abv", "expected_id"), [("43%", "laphroaig-10"), ("57.3%", "laphroaig-10-strength")]
+)
+def test_abv_selects_the_cask_strength_sibling(resolver, abv, expected_id):
+    assert_match(resolver.resolve_title(f"Laphroaig 10 Year Old {abv}"), expected_id)
 
 
 def test_one_off_release_matches_with_an_age_and_year_that_the_catalog_lacks(resolver):
