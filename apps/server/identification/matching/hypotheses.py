@@ -108,7 +108,9 @@ def _create_unlisted_hypotheses(
     as_read = read_bottling(label, brand, _find_listed_expression(label, siblings))
     is_listed = any(_is_listed_as(as_read, entry) for entry in siblings)
     if reading.evidence.quality >= MIN_AS_READ_BRAND_QUALITY and not is_listed:
-        yield Hypothesis(as_read.entry, features | rate_reading(label, as_read))
+        yield Hypothesis(
+            complete_entry(label, as_read.entry), features | rate_reading(label, as_read)
+        )
 
 
 def _find_listed_expression(label: Label, entries: list[Entry]) -> str:

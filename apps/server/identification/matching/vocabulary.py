@@ -57,7 +57,7 @@ DESCRIPTIVE_WORDS = frozenset(NUMBER_WORDS) | _split_words(
     european spanish french refill first fill finish finished double triple strength batch small
     edition release reserve special select selection rare extra very fine original pure grain pot
     still blend master collection vintage spirit spirits peated smoky sweet fruity vanilla honey
-    spice spicy complex mellow flavour flavor barley malted copper water estate family exclusive
+    spice spicy complex mellow flavour flavor rye barley malted copper water estate family exclusive
     """
 )
 
@@ -76,6 +76,7 @@ STOCK_PHRASES = (
     "japanese whisky",
     "kentucky straight",
     "bourbon whiskey",
+    "rye whiskey",
     "product of scotland",
     "product of ireland",
     "distilled and bottled",

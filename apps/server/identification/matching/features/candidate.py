@@ -4,9 +4,12 @@ from identification.matching.index.entry import Entry
 from identification.matching.label.label import Label
 from identification.matching.label.lines import Word
 from identification.matching.label.readings import NO_EVIDENCE, Evidence
+from identification.matching.vocabulary import KNOWN_WORDS
 from identification.matching.words import split_name
 
 Features = dict[str, float]
+
+OPTIONAL_SUFFIXES = ("Label", "Edition", "Release", "Collection", "Series")
 
 
 @dataclass(frozen=True, slots=True)
@@ -44,8 +47,15 @@ def read_expression(label: Label, entry: Entry) -> ExpressionReading:
     readings = []
     for name in filter(None, (entry.expression, *entry.aliases)):
         # The brand's own name is no evidence for an expression such as "Ardbeg Day".
-        own_name = name.replace(entry.brand.name, "")
+        own_name = _remove_suffix(name.replace(entry.brand.name, ""))
         readings.append(
             ExpressionReading(name, split_name(own_name), label.text.find_name(own_name))
         )
     return max(readings, key=lambda item: item.evidence.quality, default=ExpressionReading())
+
+
+def _remove_suffix(name: str) -> str:
+    """A "Black Label" may say only "Black"; "Limited Edition" needs both its words."""
+    stem, _, last_word = name.rpartition(" ")
+    is_distinctive = not KNOWN_WORDS.issuperset(split_name(stem))
+    return stem if last_word in OPTIONAL_SUFFIXES and is_distinctive else name

@@ -6,6 +6,7 @@ from identification.matching.label.label import Label
 from identification.matching.label.numbers import Number, get_strength
 
 ABV_TOLERANCE = 0.11
+FAR_ABV_DIFFERENCE = 5
 COMMON_ABVS = (40, 43, 45, 46)
 # Many standard bottlings are sold at 40% in one market and 43% in another.
 MARKET_ABVS = {40, 43}
@@ -64,7 +65,10 @@ def compare_abv(candidate: Candidate) -> Features:
         return {}
     if abs(abv - listed_abv) <= ABV_TOLERANCE:
         return {"abv_equal": 1} if abv in COMMON_ABVS else {"rare_abv_equal": 1}
-    return {"abv_conflict": MARKET_ABV_CONFLICT if {abv, listed_abv} == MARKET_ABVS else 1}
+    return {
+        "abv_conflict": MARKET_ABV_CONFLICT if {abv, listed_abv} == MARKET_ABVS else 1,
+        "abv_far": abs(abv - listed_abv) > FAR_ABV_DIFFERENCE,
+    }
 
 
 def compare_volume(candidate: Candidate) -> Features:

@@ -36,7 +36,7 @@ def compare_era(candidate: Candidate) -> Features:
 def compare_cask_number(candidate: Candidate) -> Features:
     label, entry = candidate.label, candidate.entry
     may_be_single_cask = (
-        entry.vintage
+        (entry.vintage and (entry.expression or entry.bottler))
         or _parse_edition(entry.edition).cask_number
         or SINGLE_CASK_WORDS.intersection(split_name(entry.expression))
     )

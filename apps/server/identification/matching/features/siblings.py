@@ -29,6 +29,11 @@ def compare_siblings(
             entry.edition and has_standard_release and VARIANT_EVIDENCE.isdisjoint(features)
         ),
         "sibling_edition_read": is_edition_read and "edition_equal" not in features,
+        "sibling_age_read": not entry.age_years
+        and any(
+            other.entry.expression == entry.expression and "age_equal" in other_features
+            for other, other_features in siblings
+        ),
         "sibling_name_read": any(
             _extends_name(other, candidate) and "contradiction" not in other_features
             for other, other_features in siblings

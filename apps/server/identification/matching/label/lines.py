@@ -1,5 +1,6 @@
 """OCR lines as corrected words."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
@@ -13,6 +14,8 @@ from identification.text_line import TextLine
 # These bound the time that a page of text takes.
 MAX_LINE_COUNT = 60
 MAX_LINE_LENGTH = 100
+_ONE_PATTERN = re.compile(r"\b[Il](?=\d(?!\d))")
+_ZERO_PATTERN = re.compile(r"(?<=\b\d)O(?=$| |Y|TH)")
 
 
 @dataclass(frozen=True, slots=True, eq=False)
@@ -41,7 +44,7 @@ def create_lines(text_lines: Sequence[TextLine], lexicon: Lexicon) -> list[Line]
     boxes = sorted(text_lines, key=lambda box: -box.height)[:MAX_LINE_COUNT]
     boxes.sort(key=lambda box: box.center_y)
     lines = [
-        Line(box, clean_text(box.text)[:MAX_LINE_LENGTH], prominence, [])
+        Line(box, _restore_digits(clean_text(box.text)[:MAX_LINE_LENGTH]), prominence, [])
         for box, prominence in zip(boxes, compute_prominences(boxes), strict=True)
     ]
     tokens_by_line = {line: find_words(fold_text(line.text)) for line in lines}
@@ -57,3 +60,8 @@ def create_lines(text_lines: Sequence[TextLine], lexicon: Lexicon) -> list[Line]
                     line.words.append(Word(text, chosen, line, start, end))
                 start = end
     return [line for line in lines if line.words]
+
+
+def _restore_digits(text: str) -> str:
+    """Read "I2 YEARS" as "12 YEARS" and "1O" as "10"."""
+    return _ZERO_PATTERN.sub("0", _ONE_PATTERN.sub("1", text))

@@ -82,7 +82,7 @@ def read_bottler(text: LabelText, facts: LabelFacts, index: CatalogIndex) -> Bot
         bottler = index.bottlers[bottler_index]
         for name in bottler.spellings:
             evidence = text.find_name(name)
-            if _is_bottler_evidence(evidence):
+            if _is_bottler_evidence(name, evidence):
                 distinctiveness = _rate_distinctiveness(text, name, evidence)
                 strength = evidence.quality * max(distinctiveness, evidence.prominence)
                 series_name = name if name in bottler.series else ""
@@ -111,11 +111,12 @@ def read_bottler(text: LabelText, facts: LabelFacts, index: CatalogIndex) -> Bot
     )
 
 
-def _is_bottler_evidence(evidence: Evidence) -> bool:
+def _is_bottler_evidence(name: str, evidence: Evidence) -> bool:
     """A bottler withholds the official bottling's price, so a doubtful reading does not count."""
     if not evidence.is_phrase or evidence.quality < MIN_BOTTLER_QUALITY:
         return False
-    if _follows_customer_phrase(evidence.words[0]):
+    line_count = len({word.line for word in evidence.words})
+    if line_count > len(split_name(name)) or _follows_customer_phrase(evidence.words[0]):
         return False
     is_ordinary_text = all(word.text in KNOWN_WORDS for word in evidence.words)
     return not is_ordinary_text or (len(evidence.words) > 1 and evidence.quality > 0.8)

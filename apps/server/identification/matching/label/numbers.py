@@ -56,6 +56,10 @@ def read_numbers(
         ages += _read_age(line, attributes, lines)
         vintages += _read_vintage(line, attributes, label_attributes)
     ages, vintages = _rank_numbers(ages), _rank_numbers(vintages)
+    if ages and label_attributes.vintage and label_attributes.bottling_year:
+        ages[0] = _restore_lost_digit(
+            ages[0], label_attributes.bottling_year - label_attributes.vintage
+        )
     if ages and ages[0].strength >= LIKELY_STRENGTH:
         ages[0], vintages = _reconcile_years(ages[0], vintages, lines)
     return ages, vintages
@@ -91,7 +95,8 @@ def _rank_numbers(numbers: list[Number]) -> list[Number]:
 def _read_age(line: Line, attributes: Attributes, lines: list[Line]) -> Iterator[Number]:
     confidence = line.box.confidence
     if attributes.age_years:
-        yield Number(attributes.age_years, confidence, True, line)
+        factor = 1 if attributes.age_years >= AGE_RANGE.start else 0.5
+        yield Number(attributes.age_years, factor * confidence, True, line)
         return
     value = None if attributes.sources else _read_numeral(line)
     if value is None or value not in AGE_RANGE:
@@ -136,6 +141,14 @@ def _read_vintage(line: Line, attributes: Attributes, label: Attributes) -> Iter
         is_dated = label.cask_number or label.bottler or label.bottling_year
         size_factor = min((0.6 if is_dated else 0.2) + line.prominence, 1)
         yield Number(year, 0.8 * size_factor * line.box.confidence**2, False, line)
+
+
+def _restore_lost_digit(age: Number, year_count: int) -> Number:
+    """An "8" on a label dated 1991 and 2009 is the end of 18."""
+    for value in (year_count, year_count - 1):
+        if value >= 10 and value % 10 == age.value:
+            return replace(age, value=value)
+    return age
 
 
 def _reconcile_years(

@@ -16,7 +16,7 @@ STATEMENT_OPENERS = frozenset(
     "bottled distilled imported produced product selected matured by from with".split()  # noqa: SIM905
 )
 COMPANY_WORDS = frozenset(
-    {"ltd", "co", "company", "inc", "son", "sons", "importato", "imbottigliato"}
+    {"ltd", "lto", "co", "company", "inc", "son", "sons", "importato", "imbottigliato"}
 )
 
 

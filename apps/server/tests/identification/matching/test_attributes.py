@@ -9,6 +9,7 @@ from identification.text_line import TextLine
         pytest.param(["AGED 15 YEARS"], id="one line"),
         pytest.param(["AGED", "15", "YEARS"], id="stacked"),
         pytest.param(["15 VEARS OLO"], id="misread keyword"),
+        pytest.param(["I5 YEARS OLD"], id="letter for a digit"),
         pytest.param(["FIFTEEN"], id="in words"),
         pytest.param(["15"], id="lone numeral"),
     ],
@@ -112,3 +113,8 @@ def test_importer_is_not_a_bottler(find_best_match):
 
 def test_years_that_lie_the_age_apart_give_the_vintage(find_best_match):
     assert find_best_match("BOWMORE", "AGED 30 YEARS", "2019", "1989").vintage == 1989
+
+
+def test_dates_restore_the_lost_digit_of_an_age(find_best_match):
+    match = find_best_match("BOWMORE", "DISTILLED 1991", "BOTTLED 2009", "AGED", "8")
+    assert match.age_years == 18
