@@ -94,6 +94,27 @@ test("the sort menu reorders the rows each time it is used", async ({ app, page 
   }
 });
 
+test("a press on the selected tab scrolls back to the total", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 400 });
+  await openWithSamples(app);
+  await getRow(page, "Caol Ila").scrollIntoViewIfNeeded();
+  await expect(page.getByText("Total estimated worth")).not.toBeInViewport();
+
+  await page.getByRole("tab", { name: "Collection" }).click();
+
+  await expect(page.getByText("Total estimated worth")).toBeInViewport();
+});
+
+test("a double tap zooms into the photo", async ({ app, page }) => {
+  await openWithSamples(app, "/bottle/sample-0");
+  await app.pressButton("bottleDetails.viewPhoto");
+  const photo = page.getByRole("img", { name: /^Photo of/ });
+
+  await photo.dblclick({ delay: 40 });
+
+  await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(1000);
+});
+
 test("Refresh all values the sample bottles through the server", async ({ app, page }) => {
   await openWithSamples(app);
 

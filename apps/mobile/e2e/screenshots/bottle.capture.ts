@@ -4,6 +4,7 @@ import { test } from "../helpers/app";
 import { openMenu, openWithSamples, STORAGE_SCENARIO } from "../helpers/collection";
 
 const AUCTION_BOTTLE = "/bottle/sample-0";
+const KEYBOARD_HEIGHT = 260;
 
 function getButton(app, page, key) {
   return page.getByRole("button", { name: app.t(key), exact: true });
@@ -48,10 +49,15 @@ test("offline", async ({ app, page }) => {
   await app.captureScreenshots("bottle-offline");
 });
 
-test("editing notes", async ({ app, page }) => {
+test("keyboard open", async ({ app, page }) => {
   await openWithSamples(app, AUCTION_BOTTLE);
-  await page.getByRole("textbox", { name: app.t("bottleDetail.notes") }).click();
-  await app.captureScreenshots("bottle-editing");
+  const notes = page.getByRole("textbox", { name: app.t("bottleDetail.notes") });
+  // A browser has no keyboard, so the viewport loses the height that one would cover.
+  await app.captureScreenshots("bottle-keyboard-open", async () => {
+    const { width, height } = page.viewportSize();
+    await page.setViewportSize({ width, height: height - KEYBOARD_HEIGHT });
+    await notes.click();
+  });
 });
 
 test("failed edit", async ({ app, page }) => {

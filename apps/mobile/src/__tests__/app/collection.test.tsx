@@ -193,6 +193,14 @@ describe("the list", () => {
     expect(getListedDistilleries()).toEqual(["Bowmore"]);
   });
 
+  test("a search hides the total to leave room for the results", async () => {
+    await renderCollection([SPRINGBANK]);
+
+    fireEvent.changeText(screen.getByLabelText("Search your collection"), "Spring");
+
+    expect(screen.queryByText("Total estimated worth")).not.toBeOnTheScreen();
+  });
+
   test("a search without results can be cleared", async () => {
     await renderCollection([SPRINGBANK]);
     fireEvent.changeText(screen.getByLabelText("Search your collection"), "Brora");

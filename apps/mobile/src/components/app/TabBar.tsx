@@ -29,6 +29,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     paddingBottom: insets.bottom,
   };
 
+  function selectTab(routeName: string): void {
+    const target = state.routes.find(({ name }) => name === routeName)?.key;
+    // `useScrollToTop` listens for this event.
+    navigation.emit({ type: "tabPress", target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, barStyle]}>
       {TABS.map(({ routeName, label, icon, selectedIcon }) => {
@@ -40,7 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             aria-label={t(label)}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => selectTab(routeName)}
             style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
           >
             <View style={[styles.pill, isSelected && { backgroundColor: colors.primaryContainer }]}>

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { useRouter } from "expo-router";
+import { useRouter, useScrollToTop } from "expo-router";
 import { useCallback, useRef, useState } from "react";
 import { LayoutAnimation, StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
@@ -34,6 +34,7 @@ export function CollectionList({ collectionTotal }: CollectionListProps) {
   const [query, setQuery] = useState("");
   const records = useListedRecords(collectionTotal.lines, query);
   const deleteBottle = useDeleteBottle({ canUndo: true });
+  useScrollToTop(list);
 
   const openBottle = useCallback(
     (id: string) => router.navigate({ pathname: "/bottle/[id]", params: { id } }),
@@ -63,7 +64,8 @@ export function CollectionList({ collectionTotal }: CollectionListProps) {
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={
         <View style={[styles.header, { borderColor: colors.outlineVariant }]}>
-          <CollectionSummary collectionTotal={collectionTotal} />
+          {/* The total would push the search results under the keyboard. */}
+          {query === "" && <CollectionSummary collectionTotal={collectionTotal} />}
           <CollectionNotices />
           <CollectionToolbar query={query} onQueryChange={setQuery} />
         </View>

@@ -6,10 +6,12 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { usePhotoUri } from "@/hooks/use-collection";
+import { useDisplayMoney } from "@/hooks/use-display-money";
 import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useLocalizer } from "@/hooks/use-localizer";
 import type { BottleRecord } from "@/lib/collection/bottle";
 import { getAgeLabel, getBottleName, joinFacts } from "@/lib/collection/bottle-name";
+import { getSnapshotValue } from "@/lib/collection/collection-total";
 import { SCREEN_MARGIN } from "@/lib/theme/theme";
 
 import { RowValue } from "./RowValue";
@@ -28,8 +30,11 @@ export const CollectionRow = memo(function CollectionRow({
   onDelete,
 }: CollectionRowProps) {
   const { colors } = useAppTheme();
-  const { t } = useLocalizer();
-  const isNarrow = useIsNarrow();
+  const { t, formatMoney } = useLocalizer();
+  const toDisplayMoney = useDisplayMoney();
+  const value = getSnapshotValue(record);
+  const priceText = value ? formatMoney(toDisplayMoney(value)) : undefined;
+  const isNarrow = useIsNarrow(priceText);
   const { bottle } = record;
   const photoUri = usePhotoUri(bottle.photoPath);
   const surfaceStyle = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
@@ -58,9 +63,13 @@ export const CollectionRow = memo(function CollectionRow({
                 bottle.bottling,
               ])}
             </Text>
-            {isNarrow && <RowValue record={record} style={styles.valueBelow} />}
+            {isNarrow && (
+              <RowValue record={record} priceText={priceText} style={styles.valueBelow} />
+            )}
           </View>
-          {!isNarrow && <RowValue record={record} style={styles.valueBeside} />}
+          {!isNarrow && (
+            <RowValue record={record} priceText={priceText} style={styles.valueBeside} />
+          )}
         </Touchable>
       </View>
     </SwipeToDelete>

@@ -2,8 +2,10 @@ import { StyleSheet, View } from "react-native";
 import { ProgressBar } from "react-native-paper";
 
 import { Button } from "@/components/Button";
+import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
 import { useAppTheme } from "@/hooks/use-app-theme";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useAppStore } from "@/hooks/use-stores";
 import { SCREEN_MARGIN } from "@/lib/theme/theme";
@@ -13,6 +15,7 @@ export function RefreshAllProgress() {
   const { t, formatNumber } = useLocalizer();
   const progress = useAppStore("refresh", (state) => state.progress);
   const cancelRefreshAll = useAppStore("refresh", (state) => state.cancelRefreshAll);
+  const isNarrow = useIsNarrow();
   if (!progress) return null;
 
   const completedCount = progress.refreshedCount + progress.failedCount;
@@ -34,7 +37,11 @@ export function RefreshAllProgress() {
             </Text>
           )}
         </View>
-        <Button variant="text" label={t("common.cancel")} onPress={cancelRefreshAll} />
+        {isNarrow ? (
+          <IconButton icon="close" label={t("common.cancel")} onPress={cancelRefreshAll} />
+        ) : (
+          <Button variant="text" label={t("common.cancel")} onPress={cancelRefreshAll} />
+        )}
       </View>
       <View aria-hidden style={styles.bar}>
         <ProgressBar

@@ -10,6 +10,8 @@ import { useAppStore } from "@/hooks/use-stores";
 import { getBottleName } from "@/lib/collection/bottle-name";
 
 const FADE_IN = FadeInDown.duration(180);
+// Larger text would leave no room for the name beside the button.
+const MAX_FONT_SCALE = 1.4;
 
 type UndoToastProps = { name: string; onUndo: () => void };
 
@@ -22,7 +24,12 @@ function UndoToast({ name, onUndo }: UndoToastProps) {
 
   return (
     <Animated.View entering={FADE_IN} style={[styles.toast, { backgroundColor }]}>
-      <Text color="inverseOnSurface" numberOfLines={2} style={styles.message}>
+      <Text
+        color="inverseOnSurface"
+        numberOfLines={3}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
       <Touchable
@@ -30,7 +37,7 @@ function UndoToast({ name, onUndo }: UndoToastProps) {
         onPress={onUndo}
         style={styles.button}
       >
-        <Text variant="strong" color="inversePrimary">
+        <Text variant="strong" color="inversePrimary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t("collection.undo")}
         </Text>
       </Touchable>

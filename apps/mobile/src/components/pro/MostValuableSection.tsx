@@ -14,8 +14,6 @@ import { type PricedLine, selectMostValuable } from "@/lib/charts/most-valuable"
 import { getBottleName, joinFacts } from "@/lib/collection/bottle-name";
 import type { CollectionLine } from "@/lib/collection/collection-total";
 
-const MAX_TRAILING_LENGTH = 12;
-
 type MostValuableSectionProps = { lines: CollectionLine[] };
 
 export function MostValuableSection({ lines }: MostValuableSectionProps) {
@@ -41,9 +39,8 @@ function MostValuableRow({ bottle, lineTotal }: PricedLine) {
   const { t, formatMoney } = useLocalizer();
   const router = useRouter();
   const photoUri = usePhotoUri(bottle.photoPath);
-  const isNarrow = useIsNarrow();
   const total = formatMoney(lineTotal);
-  const isTotalBelow = isNarrow || total.length > MAX_TRAILING_LENGTH;
+  const isTotalBelow = useIsNarrow(total);
   const count = t("collection.bottleCount", { count: bottle.quantity });
   return (
     <ListRow
