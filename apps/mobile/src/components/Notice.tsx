@@ -21,10 +21,12 @@ export function Notice({ message, icon, tone = "warning", action }: NoticeProps)
   const { background, content } = TONE_COLORS[tone];
   return (
     <View role="alert" style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} size={20} color={content} />
-      <Text variant="secondary" color={content} style={styles.message}>
-        {message}
-      </Text>
+      <View style={styles.content}>
+        <Icon name={icon} size={20} color={content} />
+        <Text variant="secondary" color={content} style={styles.message}>
+          {message}
+        </Text>
+      </View>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
           <Text variant="section" color={content} isCentered>
@@ -39,16 +41,26 @@ export function Notice({ message, icon, tone = "warning", action }: NoticeProps)
 const styles = StyleSheet.create({
   notice: {
     flexDirection: "row",
-    alignItems: "center",
-    gap: 12,
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
     paddingHorizontal: 12,
     borderRadius: 12,
+  },
+  // The action wraps below the message rather than leave it less than this basis.
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 240,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
   },
   message: { flex: 1, paddingVertical: 12 },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: "40%",
+    maxWidth: "100%",
+    paddingStart: 12,
     justifyContent: "center",
   },
 });

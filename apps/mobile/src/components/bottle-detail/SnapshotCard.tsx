@@ -70,4 +70,4 @@ export function SnapshotCard({ record: { bottle, snapshot }, onFindMatch }: Snap
   );
 }
 
-const styles = StyleSheet.create({ action: { maxWidth: "100%", marginVertical: 6 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, maxWidth: "100%", marginVertical: 6 } });

@@ -47,17 +47,19 @@ export function ValueCard({ estimate, catalogId, showsDate = false, action }: Va
           {t(isPriced ? `valueCard.${estimate.kind}` : "valueCard.title")}
         </Text>
         <View style={styles.priceRow}>
-          {isPriced ? (
-            <PriceText>
-              {formatMoney(
-                toDisplayMoney({ amount: estimate.typical!, currency: estimate.currency }),
-              )}
-            </PriceText>
-          ) : (
-            <Text variant="title" style={styles.unpriced}>
-              {t("valueCard.none")}
-            </Text>
-          )}
+          <View style={styles.price}>
+            {isPriced ? (
+              <PriceText>
+                {formatMoney(
+                  toDisplayMoney({ amount: estimate.typical!, currency: estimate.currency }),
+                )}
+              </PriceText>
+            ) : (
+              <Text variant="title" style={styles.unpriced}>
+                {t("valueCard.none")}
+              </Text>
+            )}
+          </View>
           {action}
         </View>
         {basis !== "" && <Text variant="secondary">{basis}</Text>}
@@ -88,10 +90,11 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
     columnGap: 8,
     marginBottom: 2,
   },
-  unpriced: { maxWidth: "100%", marginVertical: 6 },
+  // Takes the spare width of a shared line, so `action` grows only on a line of its own.
+  price: { flexGrow: 1000, maxWidth: "100%" },
+  unpriced: { marginVertical: 6 },
   listingsButton: { marginBottom: 4 },
 });
