@@ -106,3 +106,17 @@ test("the PDF's document shows the saved photos as thumbnails", async ({ app, pa
     .evaluateAll((images) => images.map((image) => image.naturalWidth));
   expect(widths).toEqual([96, 96, 96, 96]);
 });
+
+test("a purchase from the total opens the chart, with Collection behind it", async ({
+  app,
+  page,
+}) => {
+  await app.open("/collection", { storage: createFreeStorage() });
+  await page.getByText("Total estimated worth").click();
+
+  await page.getByRole("button", { name: /^Buy/ }).click();
+
+  await expect(page).toHaveURL(/\/collection-value$/);
+  await app.pressButton("common.back");
+  await expect(page).toHaveURL(/\/collection$/);
+});

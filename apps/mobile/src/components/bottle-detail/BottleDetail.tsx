@@ -1,5 +1,6 @@
 import { useRouter } from "expo-router";
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { Badge } from "@/components/Badge";
 import { BottleDetailsCard } from "@/components/bottle/BottleDetailsCard";
@@ -29,13 +30,20 @@ export function BottleDetail({ record, isJustSaved }: BottleDetailProps) {
   const [isPhotoOpen, setIsPhotoOpen] = useState(false);
   const { bottle } = record;
   const photoUri = usePhotoUri(bottle.photoPath);
+  const name = getBottleName(bottle);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  // Change match is at the bottom, and the new name and value at the top.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [bottle.catalogId, name]);
 
   function openMatchSearch(): void {
     router.navigate({ pathname: "/search", params: { bottleId: bottle.id } });
   }
 
   return (
-    <ScrollContent>
+    <ScrollContent ref={scrollRef}>
       <BottleHeader
         identity={bottle}
         photoUri={photoUri}
@@ -68,7 +76,7 @@ export function BottleDetail({ record, isJustSaved }: BottleDetailProps) {
       {isPhotoOpen && photoUri ? (
         <PhotoViewer
           photoUri={photoUri}
-          label={t("bottleDetail.photo", { name: getBottleName(bottle) })}
+          label={t("bottleDetail.photo", { name })}
           onClose={() => setIsPhotoOpen(false)}
         />
       ) : null}

@@ -49,8 +49,9 @@ function UndoToast({ name, onUndo }: UndoToastProps) {
 export function UndoToasts() {
   const pendingDeletions = useAppStore("collection", (state) => state.pendingDeletions);
   const undoDeletion = useAppStore("collection", (state) => state.undoDeletion);
+  const hasAppToast = useAppStore("toast", (state) => state.message !== null);
   return (
-    <View style={styles.stack}>
+    <View style={[styles.stack, hasAppToast && styles.aboveAppToast]}>
       {pendingDeletions.map(({ bottle }) => (
         <UndoToast
           key={bottle.id}
@@ -71,6 +72,7 @@ const styles = StyleSheet.create({
     gap: 8,
     pointerEvents: "box-none",
   },
+  aboveAppToast: { bottom: 88 },
   toast: {
     flexDirection: "row",
     alignItems: "center",
