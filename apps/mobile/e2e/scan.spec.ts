@@ -120,3 +120,12 @@ test("an abbreviated name finds the bottling and its sales", async ({ app, page 
   await expect(page.getByRole("heading", { name: "Auction sales" })).toBeVisible();
   await expect(page.getByText("Sample data", { exact: true }).first()).toBeVisible();
 });
+
+test("saving an entry by hand focuses its first invalid field", async ({ app, page }) => {
+  await app.open("/manual-entry?name=Glen Nowhere");
+  await page.getByLabel("Age in years (optional)").fill("0");
+
+  await page.getByRole("button", { name: "Save to collection" }).click();
+
+  await expect(page.getByLabel("Age in years (optional)")).toBeFocused();
+});

@@ -47,7 +47,7 @@ export function createValuation(overrides: Partial<Valuation> = {}): Valuation {
     historySourceNames: (overrides.history ?? history).length > 0 ? [SOURCE_NAME] : [],
     retail: null,
     retailSource: overrides.retail
-      ? { name: SOURCE_NAME, market: "United Kingdom", date: formatPastDate(1), includesTax: true }
+      ? { name: SOURCE_NAME, market: "CA-BC", date: formatPastDate(1), includesTax: true }
       : null,
     listingsUrl: sales.length > 0 ? "https://example.com/listings" : null,
     currency: "GBP",
@@ -84,7 +84,7 @@ export function createFakeValuationClient(
   };
 }
 
-export function createFailingValuationClient(error: ApiError): ValuationClient {
+function createFailingValuationClient(error: ApiError): ValuationClient {
   return { getValuation: () => Promise.reject(error) };
 }
 

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type Ref, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
 import { useAppTheme } from "@/hooks/use-app-theme";
@@ -7,6 +7,7 @@ import { useLocalizer } from "@/hooks/use-localizer";
 import { Text } from "./Text";
 
 type TextFieldProps = TextInputProps & {
+  ref?: Ref<TextInput>;
   label: string;
   /** Set when a heading next to the field already shows `label`. */
   isLabelHidden?: boolean;

@@ -1,4 +1,4 @@
-import { createMatch, FAKE_IDENTIFY_CLIENTS } from "@dev/fakes/identify-clients";
+import { createFakeIdentifyClient, createMatch, FAKE_IDENTIFY_CLIENTS } from "@dev/fakes/identify-clients";
 import {
   createFakeValuationClient,
   createSale,
@@ -135,6 +135,40 @@ describe("value", () => {
 
     expect(await screen.findByText("No price data")).toBeOnTheScreen();
     expect(getValuation).not.toHaveBeenCalled();
+  });
+
+  test("a match outside the catalog does not advertise its price history", async () => {
+    await scanFromGallery({ identifyClient: FAKE_IDENTIFY_CLIENTS["not in catalog"] });
+
+    await screen.findByText("No price data");
+    expect(screen.queryByText("See how the price has moved")).toBeNull();
+  });
+
+  test("a misread name outside the catalog is corrected and saved with the photo", async () => {
+    const { services } = await scanFromGallery({
+      identifyClient: createFakeIdentifyClient([
+        createMatch({ distillery: "Sprinqbank", catalogId: null }),
+      ]),
+    });
+    await pressButton("Correct the details");
+    fireEvent.changeText(screen.getByDisplayValue("Sprinqbank"), "Springbank");
+    fireEvent.changeText(screen.getByDisplayValue("15"), "18");
+
+    await pressButton("Save to collection");
+
+    const [{ bottle }] = await readStoredRecords(services.storage);
+    expect(bottle).toMatchObject({
+      distillery: "Springbank",
+      expression: "18 Year Old",
+      abv: 46,
+      photoPath: expect.any(String),
+    });
+  });
+
+  test("a retail price names its market in words", async () => {
+    await scanFromGallery({ valuationClient: FAKE_VALUATION_CLIENTS["retail only"] });
+
+    expect(await screen.findByText(/^British Columbia, Canada · /)).toBeOnTheScreen();
   });
 
   test("a listings link without HTTPS is not offered", async () => {

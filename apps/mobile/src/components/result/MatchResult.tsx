@@ -73,6 +73,7 @@ export function MatchResult({ selection }: MatchResultProps) {
         </Section>
         <AlternativesSection
           alternatives={selectAlternatives(matches, match)}
+          isCorrectable={match.catalogId === null}
           onChoose={chooseMatch}
         />
       </ScrollContent>

@@ -1,4 +1,5 @@
-import { StyleSheet, type TextInputProps } from "react-native";
+import { type Ref, useImperativeHandle, useRef } from "react";
+import { StyleSheet, type TextInput, type TextInputProps } from "react-native";
 
 import { Card } from "@/components/Card";
 import { TextField } from "@/components/TextField";
@@ -25,26 +26,42 @@ const FIELDS: { name: ManualEntryField; input: TextInputProps; error?: MessageKe
   { name: "bottler", input: NAME_INPUT },
 ];
 
+export type ManualEntryFieldsRef = { focusField: (name: ManualEntryField) => void };
+
 type ManualEntryFieldsProps = {
+  ref: Ref<ManualEntryFieldsRef>;
   entry: ManualEntry;
   invalidFields: ManualEntryField[];
   onChange: (entry: ManualEntry) => void;
 };
 
-export function ManualEntryFields({ entry, invalidFields, onChange }: ManualEntryFieldsProps) {
+export function ManualEntryFields({ ref, entry, invalidFields, onChange }: ManualEntryFieldsProps) {
   const { t } = useLocalizer();
+  const inputsRef = useRef<Partial<Record<ManualEntryField, TextInput | null>>>({});
+  const focusField = (name: ManualEntryField) => inputsRef.current[name]?.focus();
+  useImperativeHandle(ref, () => ({ focusField }));
+
   return (
     <Card style={styles.card}>
-      {FIELDS.map(({ name, input, error }) => (
-        <TextField
-          key={name}
-          {...input}
-          label={t(`manualEntry.${name}`)}
-          value={entry[name]}
-          error={error && invalidFields.includes(name) ? t(error) : undefined}
-          onChangeText={(text) => onChange({ ...entry, [name]: text })}
-        />
-      ))}
+      {FIELDS.map(({ name, input, error }, index) => {
+        const nextName = FIELDS[index + 1]?.name;
+        return (
+          <TextField
+            key={name}
+            ref={(textInput) => {
+              inputsRef.current[name] = textInput;
+            }}
+            {...input}
+            enterKeyHint={nextName ? "next" : "done"}
+            submitBehavior={nextName ? "submit" : "blurAndSubmit"}
+            onSubmitEditing={() => nextName && focusField(nextName)}
+            label={t(`manualEntry.${name}`)}
+            value={entry[name]}
+            error={error && invalidFields.includes(name) ? t(error) : undefined}
+            onChangeText={(text) => onChange({ ...entry, [name]: text })}
+          />
+        );
+      })}
     </Card>
   );
 }

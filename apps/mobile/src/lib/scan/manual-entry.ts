@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { BottleMatch } from "@/lib/collection/bottle";
+import type { BottleIdentity, BottleMatch } from "@/lib/collection/bottle";
 import { normalizeDigits } from "@/lib/money/decimal-text";
 
 export const MAX_NAME_LENGTH = 80;
@@ -52,6 +52,20 @@ function formatExpression(name: string, age: number | null, vintage: number | nu
   return [isMissing(vintage) && vintage, isMissing(age) && `${age} Year Old`, name]
     .filter(Boolean)
     .join(" ");
+}
+
+/** Fills the form from `identity`. The name omits what `formatExpression` adds back. */
+export function createManualEntry(identity: BottleIdentity): ManualEntry {
+  const { distillery, expression, ageYears, abv, vintage, bottler } = identity;
+  const prefix = formatExpression("", ageYears, vintage);
+  return {
+    distillery,
+    expression: expression.startsWith(prefix) ? expression.slice(prefix.length).trim() : expression,
+    age: String(ageYears ?? ""),
+    abv: String(abv ?? ""),
+    vintage: String(vintage ?? ""),
+    bottler: bottler ?? "",
+  };
 }
 
 /** `match` is null exactly when `invalidFields` is not empty. */

@@ -1,7 +1,14 @@
 import { joinFacts } from "@/lib/collection/bottle-name";
 import type { Localizer } from "@/lib/i18n/localizer";
+import type { MessageKey } from "@/lib/i18n/messages";
 
 import type { ValueEstimate } from "./value-estimate";
+
+// Hermes has no Intl.DisplayNames, so any other market shows its ISO 3166 code.
+const MARKET_NAME_KEYS: Partial<Record<string, MessageKey>> = {
+  "CA-BC": "marketNames.CA-BC",
+  "US-OR": "marketNames.US-OR",
+};
 
 /** Returns the line below the price: what the figure is based on. */
 export function describePriceBasis(estimate: ValueEstimate, { t, formatDate }: Localizer): string {
@@ -14,8 +21,9 @@ export function describePriceBasis(estimate: ValueEstimate, { t, formatDate }: L
     ]);
   }
   if (!retailSource) return "";
+  const marketNameKey = MARKET_NAME_KEYS[retailSource.market];
   return joinFacts([
-    retailSource.market,
+    marketNameKey ? t(marketNameKey) : retailSource.market,
     formatDate(retailSource.date, "monthYear"),
     t(retailSource.includesTax ? "valueCard.includesTax" : "valueCard.excludesTax"),
   ]);
