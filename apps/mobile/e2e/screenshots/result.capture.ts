@@ -3,10 +3,7 @@ import { PRO_STORAGE_ENTRIES } from "@dev/fakes/billing";
 import { createCollectionEntries, createRecord } from "@/__tests__/helpers/collection-fixtures";
 
 import { test } from "../helpers/app";
-import { createCameraOptions } from "../helpers/camera";
 import { openResult } from "../helpers/scan";
-
-test.use(createCameraOptions("springbank-15"));
 
 function scrollToText(page, text) {
   return page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());

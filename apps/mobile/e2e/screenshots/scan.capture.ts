@@ -30,7 +30,7 @@ const IDENTIFICATION_STATES = {
 };
 for (const [name, [identification, titleKey]] of Object.entries(IDENTIFICATION_STATES)) {
   test(`scan ${name}`, async ({ app, page }) => {
-    await scanBottle({ app, page }, { identification });
+    await scanBottle(app, { identification });
     await page.getByText(app.t(titleKey)).waitFor();
     await page.locator("img").first().waitFor();
     await app.captureScreenshots(`scan-${name}`);

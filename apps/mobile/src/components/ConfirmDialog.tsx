@@ -40,12 +40,17 @@ export function ConfirmDialog({
           </Text>
           <Text color="onSurfaceVariant">{message}</Text>
           <View style={styles.actions}>
-            <Button variant="text" label={cancelLabel ?? t("common.cancel")} onPress={onCancel} />
+            <Button
+              variant="text"
+              label={cancelLabel ?? t("common.cancel")}
+              onPress={onCancel}
+              style={styles.action}
+            />
             <Button
               variant={isDestructive ? "destructive" : "filled"}
               label={confirmLabel}
               onPress={onConfirm}
-              style={styles.confirmButton}
+              style={styles.action}
             />
           </View>
         </ScrollView>
@@ -57,12 +62,7 @@ export function ConfirmDialog({
 const styles = StyleSheet.create({
   dialog: { maxHeight: "85%" },
   content: { gap: 12, paddingHorizontal: 24, paddingBottom: 20 },
-  actions: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "flex-end",
-    gap: 8,
-    marginTop: 8,
-  },
-  confirmButton: { flexShrink: 1 },
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: 8, marginTop: 8 },
+  // Labels that do not fit side by side become full-width buttons.
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 12 },
 });

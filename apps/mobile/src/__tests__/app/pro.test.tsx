@@ -202,7 +202,7 @@ describe("ads", () => {
     await screen.findByText("Personalised advertisement");
 
     fireEvent.press(screen.getByRole("tab", { name: "Settings" }));
-    fireEvent(await screen.findByLabelText("Personalised ads"), "valueChange", false);
+    fireEvent.press(await screen.findByRole("switch", { name: "Personalised ads", checked: true }));
     fireEvent.press(screen.getByRole("tab", { name: "Scan" }));
 
     expect(await screen.findByText("Advertisement")).toBeOnTheScreen();

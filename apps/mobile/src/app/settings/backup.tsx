@@ -1,9 +1,9 @@
 import { CollectionLoadError } from "@/components/collection/CollectionLoadError";
-import { Notice } from "@/components/Notice";
 import { Screen } from "@/components/Screen";
 import { ScrollContent } from "@/components/ScrollContent";
 import { CreateBackupCard } from "@/components/settings/CreateBackupCard";
 import { RestoreBackupCard } from "@/components/settings/RestoreBackupCard";
+import { Text } from "@/components/Text";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useAppStore } from "@/hooks/use-stores";
 
@@ -15,7 +15,7 @@ export default function BackupScreen() {
     <Screen title={t("backup.title")}>
       {isLoaded ? (
         <ScrollContent>
-          <Notice tone="accent" icon="cellphone-lock" message={t("backup.intro")} />
+          <Text color="onSurfaceVariant">{t("backup.intro")}</Text>
           <CreateBackupCard />
           <RestoreBackupCard />
         </ScrollContent>

@@ -1,32 +1,40 @@
+import { StyleSheet, View } from "react-native";
 import { Switch } from "react-native-paper";
 
 import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
+import { Touchable } from "@/components/Touchable";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSaveSetting } from "@/hooks/use-save-setting";
 import { useShowsAds } from "@/hooks/use-shows-ads";
 import { useAppStore } from "@/hooks/use-stores";
 
-/** Renders nothing for a user who sees no ads. */
+/** Renders nothing for a user who sees no ads. The whole row is the touch target. */
 export function AdConsentRow() {
   const { t } = useLocalizer();
   const showsAds = useShowsAds();
-  const adConsent = useAppStore("settings", (state) => state.adConsent);
+  const hasConsent = useAppStore("settings", (state) => state.adConsent === true);
   const saveSetting = useSaveSetting();
 
   if (!showsAds) return null;
   return (
-    <ListRow
-      title={t("ads.personalised")}
-      leading={<Icon name="bullhorn-outline" color="primary" />}
-      trailing={
-        <Switch
-          aria-label={t("ads.personalised")}
-          hitSlop={12}
-          value={adConsent === true}
-          onValueChange={(value) => void saveSetting("adConsent", value)}
-        />
-      }
-    />
+    <Touchable
+      role="switch"
+      aria-label={t("ads.personalised")}
+      aria-checked={hasConsent}
+      onPress={() => void saveSetting("adConsent", !hasConsent)}
+    >
+      <ListRow
+        title={t("ads.personalised")}
+        leading={<Icon name="bullhorn-outline" color="primary" />}
+        trailing={
+          <View aria-hidden style={styles.indicator}>
+            <Switch value={hasConsent} />
+          </View>
+        }
+      />
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ indicator: { pointerEvents: "none" } });

@@ -10,7 +10,10 @@ export const MIN_TOUCH_SIZE = 44;
 export const LEFT_TO_RIGHT = { direction: "ltr" } as const;
 
 /** Fills every remaining Paper color from the palette, so that its default purple never shows. */
-function createColors(palette: Palette) {
+function createColors(isDark: boolean) {
+  const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
+  // A shadow is invisible in the dark theme, so menus and dialogs are lighter than cards.
+  const raisedSurface = isDark ? palette.surfaceVariant : palette.surface;
   return {
     ...palette,
     secondary: palette.primary,
@@ -24,16 +27,16 @@ function createColors(palette: Palette) {
     onBackground: palette.onSurface,
     surfaceDisabled: `${palette.onSurface}1F`,
     onSurfaceDisabled: `${palette.onSurface}61`,
-    backdrop: "#0D090680",
+    backdrop: isDark ? "#000000A6" : "#0D090680",
     shadow: "#000000",
     scrim: "#000000",
     elevation: {
       level0: "transparent",
       level1: palette.surface,
-      level2: palette.surface,
-      level3: palette.surface,
-      level4: palette.surface,
-      level5: palette.surface,
+      level2: raisedSurface,
+      level3: raisedSurface,
+      level4: raisedSurface,
+      level5: raisedSurface,
     },
   };
 }
@@ -42,7 +45,7 @@ export function createTheme(isDark: boolean, usesSystemFont: boolean) {
   const typography = createTypography(usesSystemFont);
   return {
     ...(isDark ? MD3DarkTheme : MD3LightTheme),
-    colors: createColors(isDark ? DARK_PALETTE : LIGHT_PALETTE),
+    colors: createColors(isDark),
     fonts: configureFonts({ config: { fontFamily: typography.body.fontFamily, letterSpacing: 0 } }),
     typography,
   };
