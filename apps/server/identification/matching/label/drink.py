@@ -4,13 +4,14 @@ from enum import Enum, auto
 
 from catalog.drink_type import find_other_drink
 from identification.matching.label.label_text import LabelText
-from identification.matching.label.lines import Word
+from identification.matching.label.lines import Line, Word
 from identification.matching.vocabulary import OTHER_DRINK_WORDS, WHISKY_PHRASES, WHISKY_WORDS
 
 # These reject a label that also says whisky, as a barrel-aged gin or a whisky liqueur does.
 NEVER_WHISKY_DRINKS = {"gin", "vodka", "liqueur", "cocktail", "highball"}
 MIN_WHISKY_STRENGTH = 0.5
 MIN_BRAND_STRENGTH = 0.6
+MIN_DRINK_PROMINENCE = 0.6
 MIN_DRINK_WORD_QUALITY = 0.7
 MIN_DRINK_LINE_CONFIDENCE = 0.8
 _CASK_WORD_STEMS = ("barrel", "cask", "oak", "hogshead")
@@ -20,18 +21,20 @@ class Drink(Enum):
     WHISKY = auto()
     OTHER = auto()
     PERHAPS_OTHER = auto()
-    """A whisky brand beside another drink's name, which may be the type of its cask."""
+    """A whisky brand beside another drink's name, which a further line may explain."""
     UNSTATED = auto()
 
 
 def classify_drink(text: LabelText, whisky_strength: float, brand_strength: float) -> Drink:
     drinks = _find_other_drinks(text)
-    if drinks & NEVER_WHISKY_DRINKS:
+    if NEVER_WHISKY_DRINKS.intersection(drinks):
         return Drink.OTHER
     if whisky_strength >= MIN_WHISKY_STRENGTH:
         return Drink.WHISKY
     if brand_strength >= MIN_BRAND_STRENGTH:
-        return Drink.PERHAPS_OTHER if drinks else Drink.UNSTATED
+        # Under a whisky brand, a drink in small print is the type of its cask.
+        is_prominent = max(drinks.values(), default=0) >= MIN_DRINK_PROMINENCE
+        return Drink.PERHAPS_OTHER if is_prominent else Drink.UNSTATED
     if drinks or any(_spell_word(word) in OTHER_DRINK_WORDS for word in text.words):
         return Drink.OTHER
     return Drink.UNSTATED
@@ -50,17 +53,22 @@ def rate_whisky(text: LabelText) -> float:
     )
 
 
-def _find_other_drinks(text: LabelText) -> set[str]:
-    """Return the drinks other than whisky that the label names."""
+def _find_other_drinks(text: LabelText) -> dict[str, float]:
+    """Return the drinks other than whisky that the label names, with their prominence."""
     lines = [line for line in text.lines if line.box.confidence >= MIN_DRINK_LINE_CONFIDENCE]
     texts = [" ".join(map(_spell_word, line.words)) for line in lines]
-    drinks = set()
+    drinks: dict[str, float] = {}
     for index, line_text in enumerate(texts):
         # The words that make a drink a cask type may stand on the previous or the next line.
         context = " ".join(texts[max(index - 1, 0) : index + 2])
         if (drink := find_other_drink(line_text)) and find_other_drink(context):
-            drinks.add(drink)
+            drinks[drink] = max(drinks.get(drink, 0), _rate_prominence(lines[index]))
     return drinks
+
+
+def _rate_prominence(line: Line) -> float:
+    """A short line, such as "Dark Rum", states the drink however small it is."""
+    return 1 if len(line.words) <= 2 else line.prominence
 
 
 def _spell_word(word: Word) -> str:

@@ -18,7 +18,7 @@ from identification.matching.vocabulary import KNOWN_WORDS
 from identification.matching.words import split_name
 from identification.text_line import TextLine
 
-MIN_ALIGNED_LENGTH = 8
+MIN_ALIGNED_LENGTH = 7
 MIN_OCCURRENCE_QUALITY = 0.35
 # Applies to a name whose words were read, but not next to each other.
 SCATTERED_NAME_FACTOR = 0.8

@@ -127,6 +127,11 @@ def _read_numeral(line: Line) -> int | None:
     numbers = [word for word in words if is_number(word)]
     if len(numbers) == 1 and numbers[0].isdecimal():
         return None if _OTHER_NUMBER_PATTERN.search(line.text) else int(numbers[0])
+    # "TENN" is not a misread "ten".
+    if any(
+        word.text in NUMBER_WORDS and len(word.text) < 6 and word.quality < 1 for word in line.words
+    ):
+        return None
     return NUMBER_WORDS.get("".join(word for word in words if word not in (*AGE_KEYWORDS, "old")))
 
 

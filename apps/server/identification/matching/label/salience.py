@@ -4,7 +4,12 @@ from statistics import median
 
 from identification.matching.label.label_text import LabelText
 from identification.matching.label.lines import Line, Word
-from identification.matching.vocabulary import BOILERPLATE_WORDS, CASK_TYPE_WORDS, STOCK_PHRASES
+from identification.matching.vocabulary import (
+    BOILERPLATE_WORDS,
+    CASK_TYPE_WORDS,
+    FREQUENT_WORDS,
+    STOCK_PHRASES,
+)
 from identification.matching.words import is_number
 
 MAX_NAME_WORD_COUNT = 6
@@ -16,7 +21,18 @@ STATEMENT_OPENERS = frozenset(
     "bottled distilled imported produced product selected matured by from with".split()  # noqa: SIM905
 )
 COMPANY_WORDS = frozenset(
-    {"ltd", "lto", "co", "company", "inc", "son", "sons", "importato", "imbottigliato"}
+    {
+        "distilleries",
+        "ltd",
+        "lto",
+        "co",
+        "company",
+        "inc",
+        "son",
+        "sons",
+        "importato",
+        "imbottigliato",
+    }
 )
 
 
@@ -71,6 +87,7 @@ def _is_name_word(word: Word) -> bool:
         and not is_number(word.text)
         and word.text.isascii()
         and len(word.text) >= 3
+        and not any(word.text in frequent_word for frequent_word in FREQUENT_WORDS)
     )
 
 

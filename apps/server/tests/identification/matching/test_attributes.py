@@ -118,3 +118,7 @@ def test_years_that_lie_the_age_apart_give_the_vintage(find_best_match):
 def test_dates_restore_the_lost_digit_of_an_age(find_best_match):
     match = find_best_match("BOWMORE", "DISTILLED 1991", "BOTTLED 2009", "AGED", "8")
     assert match.age_years == 18
+
+
+def test_word_that_resembles_a_number_is_not_an_age(find_best_match):
+    assert find_best_match("JACK DANIEL'S", "WHISKEY", "TENN").age_years is None

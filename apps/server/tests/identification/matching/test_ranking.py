@@ -45,6 +45,7 @@ def test_photo_without_text_asks_for_a_further_pass(scan_label):
     "lines",
     [
         pytest.param(["SPRINGBANK", "DRY GIN"], id="a whisky distillery's gin"),
+        pytest.param(["SPRINGBANK", "DARK RUM"], id="a whisky distillery's rum"),
         pytest.param(["BIG", "BOURBON BARRELED", "GIN"], id="gin from a whisky cask"),
         pytest.param(["JACK DANIEL'S", "HONEY LIQUEUR WITH WHISKEY"], id="liqueur"),
         pytest.param(["BARCELÓ", "RON DOMINICANO", "12 AÑOS"], id="rum"),
@@ -87,3 +88,7 @@ def test_any_text_gives_at_most_five_ordered_probabilities(catalog, lines):
     assert len(confidences) <= 5
     assert confidences == sorted(confidences, reverse=True)
     assert sum(confidences) <= 1
+
+
+def test_garbled_cask_description_does_not_make_a_whisky_wine(find_best_match):
+    assert find_best_match("BOWMORE", "PORT WINE BRERELS").distillery == "Bowmore"
