@@ -1,20 +1,9 @@
-import { useLocalizer } from "./use-localizer";
+import { useAwaitWrite } from "./use-await-write";
 import { useAppStore } from "./use-stores";
-import { useToast } from "./use-toast";
 
 /** The returned function resolves to whether the write succeeded, and shows a failure. */
-export function useChangeQuantity() {
+export function useChangeQuantity(): (bottleId: string, delta: number) => Promise<boolean> {
   const changeQuantity = useAppStore("collection", (state) => state.changeQuantity);
-  const showToast = useToast();
-  const { t } = useLocalizer();
-
-  return async (bottleId: string, delta: number): Promise<boolean> => {
-    try {
-      await changeQuantity(bottleId, delta);
-      return true;
-    } catch {
-      showToast(t("common.saveFailed"));
-      return false;
-    }
-  };
+  const awaitWrite = useAwaitWrite();
+  return (bottleId, delta) => awaitWrite(changeQuantity(bottleId, delta));
 }

@@ -9,7 +9,7 @@ import { useAppStore } from "./use-stores";
 const DEBOUNCE_MS = 200;
 const SEARCH_STALE_TIME_MS = 5 * 60_000;
 
-export type NameSearchState =
+type NameSearchState =
   | { status: "empty" | "offline" | "loading" }
   | { status: "loaded"; matches: Match[] }
   | { status: "failed"; error: unknown; retry: () => void };

@@ -16,7 +16,7 @@ import { useServices } from "./use-services";
 import { useStores } from "./use-stores";
 import { useToast } from "./use-toast";
 
-export type RestoreProblem = BackupFileProblem | "unreadable" | "incomplete";
+type RestoreProblem = BackupFileProblem | "unreadable" | "incomplete";
 
 type RestoreState =
   | { status: "idle" }

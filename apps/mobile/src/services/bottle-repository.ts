@@ -69,8 +69,7 @@ export function createBottleRepository({
       });
     },
 
-    /** Resolves to true when the collection had no readable bottle with the id of `restored`. */
-    mergeRecord(restored: BottleRecord): Promise<boolean> {
+    mergeRecord(restored: BottleRecord): Promise<void> {
       const { id } = restored.bottle;
       return enqueueTask(id, async () => {
         // Memory lacks the record if loading failed, so storage decides whether it exists.
@@ -78,7 +77,6 @@ export function createBottleRepository({
         if (stored.status === "invalid") await table.archive(id);
         const isNew = stored.status !== "valid";
         await writeRecord(isNew ? restored : mergeBottleRecords(stored.value, restored));
-        return isNew;
       });
     },
 

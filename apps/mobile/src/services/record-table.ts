@@ -8,7 +8,7 @@ import type { KeyValueStorage } from "./key-value-storage";
 const READ_BATCH_SIZE = 100;
 
 /** Records of one kind, each under its own storage key, validated on read and on write. */
-export type RecordTable<Value> = {
+type RecordTable<Value> = {
   /** Rejects when the keys cannot be listed. An unreadable record is reported, never changed. */
   readAll: () => Promise<{ values: Value[]; unreadableIds: string[] }>;
   read: (id: string) => Promise<StoredValue<Value>>;

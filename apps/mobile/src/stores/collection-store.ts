@@ -39,8 +39,8 @@ type CollectionState = {
   changeMatch: (id: string, match: BottleMatch) => Promise<void>;
   /** Discards `estimate` if the bottle is gone or no longer has `catalogId`. */
   appendEstimate: (id: string, catalogId: string, estimate: ValueEstimate) => Promise<void>;
-  /** Merges by id and deletes nothing. Resolves to the count of added bottles. */
-  restoreRecords: (records: BottleRecord[]) => Promise<number>;
+  /** Merges by id and deletes nothing. */
+  restoreRecords: (records: BottleRecord[]) => Promise<void>;
   deleteBottle: (id: string) => Promise<void>;
   /** Hides the bottle, and deletes it after UNDO_PERIOD_MS. Settles once it is deleted or undone. */
   scheduleDeletion: (id: string) => Promise<void>;
@@ -152,15 +152,11 @@ export function createCollectionStore(
       },
 
       restoreRecords: async (records) => {
-        let addedCount = 0;
         try {
-          for (const record of records) {
-            if (await repository.mergeRecord(record)) addedCount += 1;
-          }
+          for (const record of records) await repository.mergeRecord(record);
         } finally {
           publishRecords();
         }
-        return addedCount;
       },
 
       deleteBottle: async (id) => {

@@ -17,18 +17,18 @@ export function createStores(services: Services) {
   const collection = createCollectionStore(services, randomUUID);
   const exchangeRates = createExchangeRateStore(services);
   const settings = createSettingsStore(services);
-  const valuePoints = createValuePointStore(services, { collection, exchangeRates, settings });
+  const sourceStores = { collection, exchangeRates, settings };
   return {
     collection,
     entitlement: createEntitlementStore(services),
     exchangeRates,
     modals: createModalStore(),
     network: createNetworkStore(services),
-    refresh: createRefreshStore(services, { collection, exchangeRates, settings }),
+    refresh: createRefreshStore(services, sourceStores),
     scan: createScanStore(services),
     settings,
     toast: createToastStore(),
-    valuePoints,
+    valuePoints: createValuePointStore(services, sourceStores),
   };
 }
 

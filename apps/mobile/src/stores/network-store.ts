@@ -13,5 +13,3 @@ export function createNetworkStore({ connectivity }: Services) {
     },
   }));
 }
-
-export type NetworkStore = ReturnType<typeof createNetworkStore>;

@@ -6,12 +6,10 @@ import { groupByBottling } from "@/lib/collection/refresh-groups";
 import { estimateValue } from "@/lib/valuation/value-estimate";
 import type { Services } from "@/services/services";
 
-import type { CollectionStore } from "./collection-store";
-import type { ExchangeRateStore } from "./exchange-rate-store";
-import type { SettingsStore } from "./settings-store";
+import type { SourceStores } from "./source-stores";
 
 /** The counts are of bottles and include quantity. */
-export type RefreshProgress = {
+type RefreshProgress = {
   totalCount: number;
   refreshedCount: number;
   failedCount: number;
@@ -29,12 +27,6 @@ type RefreshState = {
   refreshAll: () => Promise<RefreshProgress | null>;
   cancelRefreshAll: () => void;
   dismissFailure: () => void;
-};
-
-type SourceStores = {
-  collection: CollectionStore;
-  exchangeRates: ExchangeRateStore;
-  settings: SettingsStore;
 };
 
 export function createRefreshStore(

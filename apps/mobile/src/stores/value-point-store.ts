@@ -6,9 +6,7 @@ import { createValuePoint } from "@/lib/collection/value-point";
 import { createRecordTable } from "@/services/record-table";
 import type { Services } from "@/services/services";
 
-import type { CollectionStore } from "./collection-store";
-import type { ExchangeRateStore } from "./exchange-rate-store";
-import type { SettingsStore } from "./settings-store";
+import type { SourceStores } from "./source-stores";
 
 type ValuePointState = {
   /** Oldest first, one per day. */
@@ -18,12 +16,6 @@ type ValuePointState = {
   recordValuePoint: () => Promise<void>;
   /** Adds the points of days that have none. */
   restorePoints: (points: CollectionValuePoint[]) => Promise<void>;
-};
-
-type SourceStores = {
-  collection: CollectionStore;
-  exchangeRates: ExchangeRateStore;
-  settings: SettingsStore;
 };
 
 export function createValuePointStore(
@@ -76,5 +68,3 @@ export function createValuePointStore(
     };
   });
 }
-
-export type ValuePointStore = ReturnType<typeof createValuePointStore>;

@@ -1,4 +1,4 @@
-export type EnqueueTask = <Result>(key: string, task: () => Promise<Result>) => Promise<Result>;
+type EnqueueTask = <Result>(key: string, task: () => Promise<Result>) => Promise<Result>;
 
 /** Tasks with the same key run one at a time, in order. A rejected task does not stop the next. */
 export function createKeyedQueue(): EnqueueTask {

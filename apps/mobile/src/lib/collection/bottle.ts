@@ -16,7 +16,7 @@ const linkSchema = z
 /** Excludes path separators, so a name cannot leave the photo directory. */
 export const photoNameSchema = z.string().regex(/^[\w-]+\.jpg$/);
 
-export const bottleIdentitySchema = z.object({
+const bottleIdentitySchema = z.object({
   distillery: z.string(),
   expression: z.string(),
   ageYears: z.number().nullable(),
@@ -34,7 +34,7 @@ export const bottleMatchSchema = bottleIdentitySchema.extend({
   confidence: z.number().min(0).max(1),
 });
 
-export const bottleSchema = bottleMatchSchema.extend({
+const bottleSchema = bottleMatchSchema.extend({
   id: z.string().regex(/^[\w-]+$/),
   createdAt: z.iso.datetime(),
   /** A file name in the photo directory; null for a bottle added by name. */
@@ -45,7 +45,7 @@ export const bottleSchema = bottleMatchSchema.extend({
   pricePaid: z.object({ amount: amountSchema, currency: currencySchema }).nullable(),
 });
 
-export const valueSnapshotSchema = z.object({
+const valueSnapshotSchema = z.object({
   id: z.string(),
   bottleId: z.string(),
   takenAt: z.iso.datetime(),

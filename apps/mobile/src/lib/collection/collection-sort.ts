@@ -4,7 +4,7 @@ import type { CollectionLine } from "./collection-total";
 
 export const SORT_ORDERS = ["dateAdded", "value", "name"] as const;
 
-export type SortOrder = (typeof SORT_ORDERS)[number];
+type SortOrder = (typeof SORT_ORDERS)[number];
 
 /**
  * The returned function sorts newest first, by highest unit value, or by name in `locale`.

@@ -1,7 +1,7 @@
 import { convertMoney, type Money, type UnitsPerEuro } from "@/lib/money/money";
 
 /** `amount` is negative for a loss. `ratio` is null for a bottle that cost nothing. */
-export type Gain = Money & { ratio: number | null };
+type Gain = Money & { ratio: number | null };
 
 /** Returns the gain of `quantity` bottles in `currency`, or null when an exchange rate is missing. */
 export function computeGain(

@@ -1,7 +1,7 @@
 import type { BottleRecord } from "./bottle";
 
 /** The bottles that one valuation request refreshes. `bottleCount` includes quantity. */
-export type RefreshGroup = { catalogId: string; bottleIds: string[]; bottleCount: number };
+type RefreshGroup = { catalogId: string; bottleIds: string[]; bottleCount: number };
 
 function getValuationTime({ snapshot }: BottleRecord): number {
   return snapshot ? Date.parse(snapshot.takenAt) : 0;

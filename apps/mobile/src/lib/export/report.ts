@@ -9,7 +9,7 @@ import { WINDOW_MONTHS } from "@/lib/valuation/value-estimate";
 import type { ExportRow } from "./export-rows";
 import { REPORT_TEMPLATE } from "./report-template";
 
-export type Report = {
+type Report = {
   rows: ExportRow[];
   summary: Omit<CollectionTotal, "lines">;
   /** Base64 JPEGs by bottle id. */

@@ -6,7 +6,7 @@ import type { MessageKey } from "./messages";
 // Most whisky auctions are held in these currencies.
 const AUCTION_CURRENCIES = ["GBP", "EUR", "USD"];
 
-export type CurrencyOption = { value: string; title: string; detail: string };
+type CurrencyOption = { value: string; title: string; detail: string };
 
 /** Splits the display currencies into `preferredCurrencies` with the common ones, and the rest. */
 export function groupCurrencyOptions(

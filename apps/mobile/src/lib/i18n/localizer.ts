@@ -17,7 +17,9 @@ export type Localizer = Formatters & {
 };
 
 export function createLocalizer(language: Language, locale: string = language): Localizer {
-  const i18n = new I18n(MESSAGES, { locale: language, enableFallback: true });
+  // The constructor deep-copies its argument, and it runs at launch.
+  const messages = { en: MESSAGES.en, [language]: MESSAGES[language] };
+  const i18n = new I18n(messages, { locale: language, enableFallback: true });
   i18n.pluralization.register(language, (_i18n, count) => [PLURAL_RULES[language](count), "other"]);
   const { isRtl } = LANGUAGES[language];
   const formatters = createFormatters(locale, isRtl);

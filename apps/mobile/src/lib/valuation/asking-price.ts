@@ -4,7 +4,7 @@ import { MIN_RELIABLE_SALES_COUNT, type ValueEstimate } from "./value-estimate";
 
 export type PriceDirection = "below" | "at" | "above";
 
-export type AskingPriceComparison = {
+type AskingPriceComparison = {
   /** The price's position relative to the reference. */
   direction: PriceDirection;
   /**
