@@ -5,13 +5,14 @@ from enum import Enum, auto
 from catalog.drink_type import find_other_drink
 from identification.matching.label.label_text import LabelText
 from identification.matching.label.lines import Line, Word
+from identification.matching.label.names import BrandReading
 from identification.matching.vocabulary import OTHER_DRINK_WORDS, WHISKY_PHRASES, WHISKY_WORDS
 
 # These reject a label that also says whisky, as a barrel-aged gin or a whisky liqueur does.
 NEVER_WHISKY_DRINKS = {"gin", "vodka", "liqueur", "cocktail", "highball"}
 MIN_WHISKY_STRENGTH = 0.5
 MIN_BRAND_STRENGTH = 0.6
-MIN_DRINK_PROMINENCE = 0.6
+MIN_PROMINENCE_RATIO = 0.6
 MIN_DRINK_WORD_QUALITY = 0.7
 MIN_DRINK_LINE_CONFIDENCE = 0.8
 _CASK_WORD_STEMS = ("barrel", "cask", "oak", "hogshead")
@@ -25,15 +26,16 @@ class Drink(Enum):
     UNSTATED = auto()
 
 
-def classify_drink(text: LabelText, whisky_strength: float, brand_strength: float) -> Drink:
+def classify_drink(text: LabelText, whisky_strength: float, brand: BrandReading | None) -> Drink:
     drinks = _find_other_drinks(text)
     if NEVER_WHISKY_DRINKS.intersection(drinks):
         return Drink.OTHER
     if whisky_strength >= MIN_WHISKY_STRENGTH:
         return Drink.WHISKY
-    if brand_strength >= MIN_BRAND_STRENGTH:
+    if brand and brand.strength >= MIN_BRAND_STRENGTH:
         # Under a whisky brand, a drink in small print is the type of its cask.
-        is_prominent = max(drinks.values(), default=0) >= MIN_DRINK_PROMINENCE
+        min_prominence = MIN_PROMINENCE_RATIO * brand.evidence.prominence
+        is_prominent = any(prominence >= min_prominence for prominence in drinks.values())
         return Drink.PERHAPS_OTHER if is_prominent else Drink.UNSTATED
     if drinks or any(_spell_word(word) in OTHER_DRINK_WORDS for word in text.words):
         return Drink.OTHER

@@ -71,5 +71,5 @@ def read_label(lines: Sequence[TextLine], index: CatalogIndex) -> Label:
         bottler=bottler,
         saliences=compute_saliences(text, facts.age_keyword_lines),
         whisky_strength=whisky_strength,
-        drink=classify_drink(text, whisky_strength, brands[0].strength if brands else 0),
+        drink=classify_drink(text, whisky_strength, brands[0] if brands else None),
     )
