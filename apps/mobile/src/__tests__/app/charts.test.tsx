@@ -67,6 +67,13 @@ describe("price history", () => {
     expect(screen.queryByText("Limited data")).toBeNull();
   });
 
+  test("a history without recent sales names its source", async () => {
+    const overrides = { sales: [], history: HISTORY, historySourceNames: ["Alpine Bids"] };
+    await openBottle({ valuationClient: createFakeValuationClient(overrides) });
+
+    expect(await screen.findByText("Source: Alpine Bids")).toBeOnTheScreen();
+  });
+
   test("the card stays visible without any sale", async () => {
     await openBottle({ valuationClient: FAKE_VALUATION_CLIENTS["retail only"] });
 

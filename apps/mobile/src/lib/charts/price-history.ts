@@ -22,7 +22,7 @@ export function toPriceHistory(valuation: Valuation, fetchedAt: Date): PriceHist
   return {
     fetchedAt: fetchedAt.toISOString(),
     currency: valuation.currency,
-    sourceNames: [...new Set(valuation.sales.map((sale) => sale.auctionHouse))],
+    sourceNames: valuation.historySourceNames,
     months: valuation.history.map(({ month, median, count }) => [month, median, count]),
   };
 }
