@@ -124,7 +124,7 @@ def agrees_in_release(title: Title, entry: StarterEntry) -> bool:
     stated, known = title.identity, entry.identity
     return (
         (stated.era == known.era or is_bottled_in_era(title, entry))
-        and (stated.batch == known.batch or _is_named_batch(entry))
+        and (stated.batch in entry.batches or _is_named_batch(entry))
         and stated.cask_number == known.cask_number
     )
 

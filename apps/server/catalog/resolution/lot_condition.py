@@ -14,7 +14,7 @@ _COUNT_OR_WORD = rf"(?:{_COUNT}|two|three|four|five|six|twelve)"
 _AGE_UNIT = r"[ -]?(?:years?(?:[ -]old)?|yrs?|yo)\b"
 _OLD_UNIT = r"[ -]?(?:years?[ -]old|yo)\b"
 _BOTTLE_PART = r"(?:seal|cork|capsule|label|stopper|wax|foil)s?"
-_DEFECT = r"(?:broken|torn|split|missing|stained|cut|loose|chipped|detached|mouldy|no)"
+_DEFECT = r"(?:broken|torn|split|missing|stained|loose|chipped|detached|mouldy|no)"
 
 # Each pattern starts at a word boundary of "<title> ; <size>".
 _PATTERNS_BY_REASON = {
@@ -71,6 +71,7 @@ _PATTERNS_BY_REASON = {
         r"(?:low(?:er)? (?:fill|level)|(?:fill|level):? (?:very )?low(?!(?:er)?[ -]neck))\b",
         r"(?:top|high|upper|mid|low(?:er)?|below|into)[ -]shoulder\b",
         rf"{_DEFECT} {_BOTTLE_PART}\b|{_BOTTLE_PART}:? (?:is |slightly )?(?!no){_DEFECT}\b",
+        r"(?:seal|capsule|foil) cut\b|cut (?:seal|capsule|foil)\b",
     ),
     # A "Duty Paid Sample" is a full bottle from the warehouse, and "Sample Room" is a range.
     SkipReason.SAMPLE: (r"(?<!duty paid )samples?\b(?! room)",),

@@ -13,6 +13,8 @@ class StarterEntry:
     bottling: Bottling
     identity: Identity
     release_year: int | None
+    batches: frozenset[str | None]
+    """The entry's batch, and one that an alias names: every Monkey Shoulder is "Batch 27"."""
     names: tuple[Terms, ...]
     """The terms of the expression, then those of its other names."""
     allowed_terms: frozenset[str]
@@ -22,16 +24,15 @@ class StarterEntry:
 def build_starter_entry(bottling: Bottling) -> StarterEntry:
     attributes = parse_name(bottling.expression, bottling.edition)
     identity = build_starter_identity(bottling, attributes)
-    alias_names = [
-        build_name_terms(bottling, parse_name(alias, bottling.edition))
-        for alias in bottling.aliases
-    ]
+    aliases = [parse_name(alias, bottling.edition) for alias in bottling.aliases]
+    alias_names = [build_name_terms(bottling, alias) for alias in aliases]
+    batches = frozenset([identity.batch, *(alias.batch for alias in aliases if alias.batch)])
     names = (identity.terms, *alias_names, *_build_name_without_brand(bottling, identity.terms))
     cask_terms = build_terms(tokenize_text(bottling.cask), bottling.brand.country)
     allowed_terms = cask_terms.distinctive.union(
         {str(bottling.age_years)}, *(name.distinctive for name in names)
     )
-    return StarterEntry(bottling, identity, attributes.bottling_year, names, allowed_terms)
+    return StarterEntry(bottling, identity, attributes.bottling_year, batches, names, allowed_terms)
 
 
 def _build_name_without_brand(bottling: Bottling, name: Terms) -> list[Terms]:

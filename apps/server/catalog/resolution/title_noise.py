@@ -9,7 +9,7 @@ _PACKAGING_QUALITY = r"(?:gift|wood(?:en)?|presentation|original|outer|cardboard
 _GOOD_LEVEL = r"(?:good|excellent|(?:in(?:to)?|mid|low(?:er)?|base of)[ -](?:the )?neck)"
 _NOISE = (
     r"\b(?:us|usa|uk|eu|\w+(?:ese|ian|an|ch|ish)) (?:import|market)\b",
-    r"/ (?:uk|usa?|europe|export|taiwan|japan|asia|germany|france) *$",
+    r"[/,] (?:uk|usa?|europe|export|taiwan|japan|asia|germany|france) *$",
     r"(?<=distillers edition )[a-z]{1,3}[-.:;]\S*\d\S*",
     r"^\W*(?:(?:whiske?y|distill(?:ing|ery|ers)) )?(?:co|company)\b\.?",
     r"\b(?:includes|including)\b.*",
@@ -20,7 +20,7 @@ _NOISE = (
     r"\b(?:lighted )?display (?:box|case)\b|- collection only\b|\bcharity lot\b",
     r"\b(?:boxed|unboxed|owc|bottle only|unopened|never opened|sealed|undamaged)\b",
     rf"\b(?:fill )?level:? {_GOOD_LEVEL}\b",
-    r"\b(?:good|excellent|mint) (?:condition|(?:fill )?level)\b",
+    r"\b(?:good|excellent|high|mint) (?:condition|(?:fill )?level)\b",
     r"\b[\d.]+ ?ppm\b|\bbtac\b|\b(?:buffalo trace )?antique collection\b|\bnv\b",
     r"\b(?:duty free|travel retail)(?: exclusive)?\b|\bletter [a-z]\b",
 )

@@ -18,6 +18,7 @@ BOTTLINGS_BY_ID = {
     "laphroaig-10": ("Laphroaig", {"age_years": 10, "prior": 5}),
     "laphroaig-10-strength": ("Laphroaig", {"expression": "Cask Strength", "age_years": 10}),
     "glenfiddich-18": ("Glenfiddich", {"age_years": 18, "prior": 5}),
+    "monkey-shoulder": ("Monkey Shoulder", {"aliases": ["Batch 27"]}),
     "chibidaru": ("Chichibu", {"expression": "Chibidaru", "abv": 53.5, "prior": 2}),
     "cairdeas": ("Laphroaig", {"expression": "Cairdeas Triple Wood", "abv": 59.5, "prior": 2}),
     "bookers-lumberyard": ("Booker's", {"expression": "The Lumberyard Batch"}),

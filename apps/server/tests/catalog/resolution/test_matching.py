@@ -44,6 +44,8 @@ def test_spellings_of_the_standard_bottle_match_it(resolver, title):
         "Lagavulin 16 Year Old (level into neck)",
         "Lagavulin 16 Year Old - never opened",
         "Lagavulin 16 Year Old Duty Free",
+        "Lagavulin 16 Year Old, high fill level",
+        "Lagavulin 16 Year Old, UK",
         "Lagavulin 16 Year Old 70cl (700ml)",
     ],
 )
@@ -61,6 +63,7 @@ def test_recent_bottling_year_of_a_regular_release_matches_it(resolver, suffix):
     [
         ("Ardbeg Traigh Bhan TB/02-18.09.00/20.JT", "ardbeg-bhan-2"),
         ("Booker's 2022-02 'The Lumberyard Batch'", "bookers-lumberyard"),
+        ("Monkey Shoulder Batch 27", "monkey-shoulder"),
         ("Ardbeg Uigeadail (2022)", "ardbeg-uigeadail"),
         ("Macallan Edition No.6 bottled 2020", "macallan-edition-6"),
         ("Laphroaig Cairdeas 2019 Triple Wood", "cairdeas"),

@@ -132,6 +132,7 @@ def test_conflicting_sizes_are_not_guessed(resolver):
         "Ardbeg 12 Year Old Sherry & Port Casks",
         "Ardbeg Uigeadail, 12 years old",
         "Ardbeg 1990 Label No. 3",
+        "Johnnie Walker Black Label Cut Crystal Decanter",
     ],
 )
 def test_similar_wording_of_a_single_whisky_bottle_is_not_skipped(resolver, title):
