@@ -6,7 +6,10 @@ import { test } from "../helpers/app";
 import { openResult } from "../helpers/scan";
 
 function scrollToText(page, text) {
-  return page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
+  return page.getByText(text, { exact: true }).evaluate((element) => {
+    element.style.scrollMarginTop = "24px";
+    element.scrollIntoView();
+  });
 }
 
 const RESULT_STATES = {

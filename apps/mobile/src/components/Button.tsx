@@ -1,7 +1,7 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { useAppTheme } from "@/hooks/use-app-theme";
-import type { ColorName } from "@/lib/theme/theme";
+import { type ColorName, MAX_PINNED_FONT_SCALE } from "@/lib/theme/theme";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -31,6 +31,8 @@ type ButtonProps = {
   icon?: IconName;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Limits the font scale of a button that does not scroll, as the system does for its bars. */
+  isPinned?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -42,6 +44,7 @@ export function Button({
   icon,
   isDisabled = false,
   isLoading = false,
+  isPinned = false,
   style,
 }: ButtonProps) {
   const { colors } = useAppTheme();
@@ -67,7 +70,13 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={20} color={content} />
       )}
-      <Text variant="strong" color={content} isCentered style={styles.label}>
+      <Text
+        variant="strong"
+        color={content}
+        maxFontSizeMultiplier={isPinned ? MAX_PINNED_FONT_SCALE : undefined}
+        isCentered
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useIsNarrow } from "@/hooks/use-is-narrow";
+
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -9,6 +11,7 @@ type ListRowProps = {
   title: string;
   subtitle?: string;
   value?: string;
+  /** A decoration, which gives its width to the text at large font sizes. */
   leading?: ReactNode;
   /** Defaults to a chevron when the row has `onPress`; null shows nothing. */
   trailing?: ReactNode;
@@ -25,14 +28,16 @@ export function ListRow({
   trailing = onPress && <Icon name="chevron-right" size={22} />,
   isDisabled,
 }: ListRowProps) {
+  const isNarrow = useIsNarrow();
   const content = (
     <>
-      {leading}
+      {!isNarrow && leading}
       <View style={styles.titles}>
         <Text variant={subtitle ? "strong" : "body"}>{title}</Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {value && isNarrow ? <Text variant="secondary">{value}</Text> : null}
       </View>
-      {value ? (
+      {value && !isNarrow ? (
         <Text variant="secondary" style={styles.value}>
           {value}
         </Text>

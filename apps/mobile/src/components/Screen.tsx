@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAppTheme } from "@/hooks/use-app-theme";
 import { useGoBack } from "@/hooks/use-go-back";
 import { useLocalizer } from "@/hooks/use-localizer";
-import { SCREEN_MARGIN } from "@/lib/theme/theme";
+import { MAX_PINNED_FONT_SCALE, SCREEN_MARGIN } from "@/lib/theme/theme";
 
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
@@ -42,6 +42,7 @@ export function Screen({ title, isTab = false, actions, footer, children }: Scre
         <Text
           variant={isTab ? "title" : "heading"}
           role="heading"
+          maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
           style={[styles.fill, isTab && styles.tabTitle]}
         >
           {title}

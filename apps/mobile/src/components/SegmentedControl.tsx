@@ -40,7 +40,7 @@ export function SegmentedControl<Value extends string>({
               <Text
                 variant="section"
                 color={isSelected ? "onPrimary" : "onSurfaceVariant"}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={1.3}
                 isCentered
               >
                 {option.label}
@@ -56,5 +56,11 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   track: { flexDirection: "row", borderRadius: 22 },
   segment: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 4 },
-  pill: { flexGrow: 1, justifyContent: "center", padding: 4, borderRadius: 18, overflow: "hidden" },
+  pill: {
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingVertical: 4,
+    borderRadius: 18,
+    overflow: "hidden",
+  },
 });

@@ -10,6 +10,7 @@ import {
 import { pressButton } from "../helpers/interactions";
 import { createProTestServices, createProUserServices } from "../helpers/pro-services";
 import { renderApp } from "../helpers/render-app";
+import { createFakeCameraPermission } from "../helpers/scan-services";
 
 jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("../helpers/bottom-sheet"));
 
@@ -59,7 +60,8 @@ test("TalkBack reaches the screen again only after the sheet has closed", async 
 
 test("acceptance check 8: buying Pro from Export opens the sheet and removes the ad", async () => {
   const adSlot = { hasProvider: true, Banner: PlaceholderBanner };
-  await renderApp({ services: { ...createCollectionServices(RECORDS), adSlot } });
+  const cameraPermission = createFakeCameraPermission("denied");
+  await renderApp({ services: { ...createCollectionServices(RECORDS), adSlot, cameraPermission } });
   await pressButton("Don't allow");
   await screen.findByTestId("ad-banner");
   fireEvent.press(screen.getByRole("tab", { name: "Collection" }));

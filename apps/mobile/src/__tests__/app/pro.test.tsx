@@ -9,6 +9,7 @@ import { ENTITLEMENT_KEY } from "@/stores/entitlement-store";
 import { pressButton } from "../helpers/interactions";
 import { createProUserServices } from "../helpers/pro-services";
 import { renderApp } from "../helpers/render-app";
+import { createFakeCameraPermission } from "../helpers/scan-services";
 import { createFakeConnectivity } from "../helpers/test-services";
 
 const PRO_STATUS = "Unlocked for good. Thank you.";
@@ -167,8 +168,20 @@ describe("ads", () => {
   const CONSENT_TITLE = "Personalise your ads?";
   const createAdSlot = () => ({ hasProvider: true, Banner: jest.fn(PlaceholderBanner) });
 
+  function renderWithAds(cameraStatus = "denied") {
+    const cameraPermission = createFakeCameraPermission(cameraStatus);
+    return renderApp({ services: { adSlot: createAdSlot(), cameraPermission } });
+  }
+
+  test("consent is not asked before the camera question is answered", async () => {
+    await renderWithAds("undetermined");
+
+    await screen.findByRole("button", { name: "Turn on camera" });
+    expect(screen.queryByText(CONSENT_TITLE)).toBeNull();
+  });
+
   test("no ad is requested before the consent question is answered", async () => {
-    const { services } = await renderApp({ services: { adSlot: createAdSlot() } });
+    const { services } = await renderWithAds();
 
     expect(await screen.findByText(CONSENT_TITLE)).toBeOnTheScreen();
     expect(services.adSlot.Banner).not.toHaveBeenCalled();
@@ -178,7 +191,7 @@ describe("ads", () => {
     ["Allow", "Personalised advertisement"],
     ["Don't allow", "Advertisement"],
   ])("the answer %j shows %j", async (answer, expectedBanner) => {
-    await renderApp({ services: { adSlot: createAdSlot() } });
+    await renderWithAds();
 
     await pressButton(answer);
 
@@ -186,7 +199,7 @@ describe("ads", () => {
   });
 
   test("consent is asked once", async () => {
-    const { services, unmount } = await renderApp({ services: { adSlot: createAdSlot() } });
+    const { services, unmount } = await renderWithAds();
     await pressButton("Don't allow");
     await screen.findByText("Advertisement");
     unmount();
@@ -197,7 +210,7 @@ describe("ads", () => {
   });
 
   test("consent can be withdrawn in Settings", async () => {
-    await renderApp({ services: { adSlot: createAdSlot() } });
+    await renderWithAds();
     await pressButton("Allow");
     await screen.findByText("Personalised advertisement");
 
@@ -209,9 +222,9 @@ describe("ads", () => {
   });
 
   test("without an ad provider, consent is not asked", async () => {
-    await renderApp();
+    await renderApp({ services: { cameraPermission: createFakeCameraPermission("denied") } });
 
-    await screen.findByRole("heading", { name: "Scan" });
+    await screen.findByRole("button", { name: "Open settings" });
     expect(screen.queryByText(CONSENT_TITLE)).toBeNull();
   });
 

@@ -5,6 +5,7 @@ import { IconButton } from "@/components/IconButton";
 import { Notice } from "@/components/Notice";
 import { Scanner } from "@/components/scan/Scanner";
 import { Screen } from "@/components/Screen";
+import { useCameraPermission } from "@/hooks/use-camera-permission";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useScanActions } from "@/hooks/use-scan-actions";
 import { useAppStore } from "@/hooks/use-stores";
@@ -12,6 +13,8 @@ import { useAppStore } from "@/hooks/use-stores";
 export default function ScanScreen() {
   const { t } = useLocalizer();
   const actions = useScanActions();
+  const permission = useCameraPermission();
+  const isCameraAnswered = permission.status === "granted" || permission.status === "denied";
   const isOnline = useAppStore("network", (state) => state.isOnline);
 
   return (
@@ -24,8 +27,8 @@ export default function ScanScreen() {
     >
       <View style={styles.content}>
         {!isOnline && <Notice icon="wifi-off" message={t("scan.offline")} />}
-        <Scanner actions={actions} />
-        <AdBanner />
+        <Scanner actions={actions} permission={permission} />
+        <AdBanner canAskConsent={isCameraAnswered} />
       </View>
     </Screen>
   );

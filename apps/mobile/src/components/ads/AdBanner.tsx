@@ -4,11 +4,17 @@ import { useAppStore } from "@/hooks/use-stores";
 
 import { AdConsentCard } from "./AdConsentCard";
 
-export function AdBanner() {
+type AdBannerProps = {
+  /** False while the screen asks another question, so that the two do not compete. */
+  canAskConsent: boolean;
+};
+
+export function AdBanner({ canAskConsent }: AdBannerProps) {
   const { Banner } = useServices().adSlot;
   const showsAds = useShowsAds();
   const adConsent = useAppStore("settings", (state) => state.adConsent);
 
   if (!showsAds) return null;
-  return adConsent === null ? <AdConsentCard /> : <Banner isPersonalized={adConsent} />;
+  if (adConsent === null) return canAskConsent && <AdConsentCard />;
+  return <Banner isPersonalized={adConsent} />;
 }

@@ -5,6 +5,7 @@ import { Card } from "@/components/Card";
 import { Text } from "@/components/Text";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { useSaveSetting } from "@/hooks/use-save-setting";
+import { MAX_PINNED_FONT_SCALE } from "@/lib/theme/theme";
 
 /** Takes the banner's position until it is answered, so it never blocks a scan. */
 export function AdConsentCard() {
@@ -13,21 +14,25 @@ export function AdConsentCard() {
 
   return (
     <Card style={styles.card}>
-      <ScrollView contentContainerStyle={styles.text}>
-        <Text variant="strong" role="heading">
+      <ScrollView persistentScrollbar contentContainerStyle={styles.text}>
+        <Text variant="strong" role="heading" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {t("ads.consentTitle")}
         </Text>
-        <Text variant="caption">{t("ads.consentMessage")}</Text>
+        <Text variant="caption" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
+          {t("ads.consentMessage")}
+        </Text>
       </ScrollView>
       {/* Both answers look the same, so that neither is suggested. */}
       <View style={styles.actions}>
         <Button
+          isPinned
           variant="tonal"
           label={t("ads.decline")}
           onPress={() => void saveSetting("adConsent", false)}
           style={styles.action}
         />
         <Button
+          isPinned
           variant="tonal"
           label={t("ads.allow")}
           onPress={() => void saveSetting("adConsent", true)}

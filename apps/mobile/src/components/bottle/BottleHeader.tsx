@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useLocalizer } from "@/hooks/use-localizer";
 import type { BottleIdentity } from "@/lib/collection/bottle";
 import { getBottleSubtitle } from "@/lib/collection/bottle-name";
@@ -21,12 +22,13 @@ type BottleHeaderProps = {
 
 export function BottleHeader({ identity, photoUri, badge, onPhotoPress }: BottleHeaderProps) {
   const { t } = useLocalizer();
+  const isNarrow = useIsNarrow();
   const { distillery, expression } = identity;
   const name = expression || distillery;
   const thumbnail = <BottleThumbnail photoUri={photoUri} width={THUMBNAIL_WIDTH} />;
 
   return (
-    <View style={styles.header}>
+    <View style={isNarrow ? styles.column : styles.row}>
       {onPhotoPress && photoUri ? (
         <Touchable aria-label={t("bottleDetails.viewPhoto")} onPress={onPhotoPress}>
           {thumbnail}
@@ -34,7 +36,7 @@ export function BottleHeader({ identity, photoUri, badge, onPhotoPress }: Bottle
       ) : (
         thumbnail
       )}
-      <View style={styles.texts}>
+      <View style={isNarrow ? styles.stackedTexts : styles.texts}>
         {expression !== "" && (
           <Text variant="overline" color="primary">
             {distillery}
@@ -55,8 +57,10 @@ export function BottleHeader({ identity, photoUri, badge, onPhotoPress }: Bottle
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: 16 },
+  row: { flexDirection: "row", alignItems: "center", gap: 16 },
+  column: { alignItems: "flex-start", gap: 12 },
   texts: { flex: 1 },
+  stackedTexts: { alignSelf: "stretch" },
   longName: { fontSize: 21, lineHeight: 26 },
   badge: { marginTop: 8 },
 });

@@ -7,6 +7,7 @@ import type { IconName } from "@/components/Icon";
 import { MoneyField } from "@/components/MoneyField";
 import { Text } from "@/components/Text";
 import { PriceRange } from "@/components/valuation/PriceRange";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { parseMoneyInput } from "@/lib/money/parse-money-input";
 import {
@@ -32,6 +33,7 @@ type AskingPriceCardProps = {
 export function AskingPriceCard({ estimate, isMatchReliable }: AskingPriceCardProps) {
   const localizer = useLocalizer();
   const { t } = localizer;
+  const isNarrow = useIsNarrow();
   const [text, setText] = useState("");
   if (!estimate || estimate.kind === "none") return null;
 
@@ -45,7 +47,7 @@ export function AskingPriceCard({ estimate, isMatchReliable }: AskingPriceCardPr
     <Card>
       <Text variant="overline">{t("askingPrice.title")}</Text>
       <View style={styles.row}>
-        <View style={styles.field}>
+        <View style={[styles.field, isNarrow && styles.fullWidth]}>
           <MoneyField
             isLabelHidden
             label={t("askingPrice.title")}
@@ -74,5 +76,6 @@ export function AskingPriceCard({ estimate, isMatchReliable }: AskingPriceCardPr
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", columnGap: 12, rowGap: 8 },
   field: { flexGrow: 1, flexBasis: 110 },
+  fullWidth: { flexBasis: "100%" },
   verdict: { flexGrow: 3, flexBasis: 132, justifyContent: "center" },
 });

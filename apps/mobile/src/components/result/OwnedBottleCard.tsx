@@ -8,6 +8,7 @@ import { Text } from "@/components/Text";
 import { useChangeQuantity } from "@/hooks/use-change-quantity";
 import { useBottleRecords } from "@/hooks/use-collection";
 import { useExclusiveAction } from "@/hooks/use-exclusive-action";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useLocalizer } from "@/hooks/use-localizer";
 import type { BottleIdentity } from "@/lib/collection/bottle";
 import { findOwnedBottles } from "@/lib/scan/owned-bottles";
@@ -22,6 +23,7 @@ export function OwnedBottleCard({ identity }: OwnedBottleCardProps) {
   const { ownedCount, incrementableId } = findOwnedBottles(records, identity);
   const { isRunning, runExclusively } = useExclusiveAction();
   const changeQuantity = useChangeQuantity();
+  const isNarrow = useIsNarrow();
   const router = useRouter();
   if (ownedCount === 0) return null;
 
@@ -31,7 +33,7 @@ export function OwnedBottleCard({ identity }: OwnedBottleCardProps) {
 
   return (
     <Card style={styles.card}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, isNarrow && styles.fullWidth]}>
         <Text variant="strong">{t("result.alreadyOwned")}</Text>
         <Text variant="secondary">{t("result.ownedCount", { count: ownedCount })}</Text>
       </View>
@@ -42,6 +44,7 @@ export function OwnedBottleCard({ identity }: OwnedBottleCardProps) {
           label={t("result.addOne")}
           isLoading={isRunning}
           onPress={() => runExclusively(() => addOne(incrementableId))}
+          style={styles.button}
         />
       )}
     </Card>
@@ -50,5 +53,8 @@ export function OwnedBottleCard({ identity }: OwnedBottleCardProps) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", paddingVertical: 12 },
-  texts: { flexGrow: 1, flexBasis: 120 },
+  // The button takes almost none of a shared row, and the full width once it wraps.
+  texts: { flexGrow: 100, flexBasis: 150 },
+  fullWidth: { flexBasis: "100%" },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -17,12 +17,14 @@ export function ResultActions({ isSaving, onSave }: ResultActionsProps) {
   return (
     <View style={styles.actions}>
       <Button
+        isPinned
         variant="outlined"
         label={t("result.scanAgain")}
         onPress={() => router.dismissTo("/")}
         style={[styles.scanAgain, isCompact && styles.compact]}
       />
       <Button
+        isPinned
         icon={isCompact ? undefined : "plus"}
         label={t("result.save")}
         isLoading={isSaving}

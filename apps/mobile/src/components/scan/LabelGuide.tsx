@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/Text";
@@ -6,11 +7,15 @@ import { useLocalizer } from "@/hooks/use-localizer";
 
 const LINE_WIDTH = 3;
 const CORNER_RADIUS = 16;
+const CORNER_SIZE = 36;
+// In a shorter area the corners would touch or cross.
+const MIN_FRAME_HEIGHT = CORNER_SIZE * 2.5;
 
 /** The hint and the four corners that show where the label goes. */
 export function LabelGuide() {
   const { colors } = useAppTheme();
   const { t } = useLocalizer();
+  const [isFrameVisible, setIsFrameVisible] = useState(true);
   return (
     <View style={styles.guide}>
       <View style={[styles.hint, { backgroundColor: colors.surface }]}>
@@ -18,12 +23,22 @@ export function LabelGuide() {
           {t("scan.hint")}
         </Text>
       </View>
-      <View style={styles.frameArea}>
-        <View style={styles.frame}>
-          {Object.entries(cornerStyles).map(([name, cornerStyle]) => (
-            <View key={name} style={[styles.corner, cornerStyle, { borderColor: colors.amber }]} />
-          ))}
-        </View>
+      <View
+        style={styles.frameArea}
+        onLayout={({ nativeEvent }) =>
+          setIsFrameVisible(nativeEvent.layout.height >= MIN_FRAME_HEIGHT)
+        }
+      >
+        {isFrameVisible && (
+          <View style={styles.frame}>
+            {Object.entries(cornerStyles).map(([name, cornerStyle]) => (
+              <View
+                key={name}
+                style={[styles.corner, cornerStyle, { borderColor: colors.amber }]}
+              />
+            ))}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -34,7 +49,7 @@ const styles = StyleSheet.create({
   hint: { paddingHorizontal: 14, paddingVertical: 8, borderRadius: 18 },
   frameArea: { flex: 1, width: "78%", justifyContent: "center" },
   frame: { flex: 1, maxHeight: 320 },
-  corner: { position: "absolute", width: 36, height: 36 },
+  corner: { position: "absolute", width: CORNER_SIZE, height: CORNER_SIZE },
 });
 
 const top = { top: 0, borderTopWidth: LINE_WIDTH };

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/Text";
 import { useAppTheme } from "@/hooks/use-app-theme";
+import { MAX_PINNED_FONT_SCALE } from "@/lib/theme/theme";
 
 type ScanPanelProps = PropsWithChildren<{
   graphic: ReactNode;
@@ -33,14 +34,14 @@ export function ScanPanel({ graphic, title, message, photoUri, children }: ScanP
           />
         </View>
       )}
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView persistentScrollbar contentContainerStyle={styles.content}>
         {graphic}
         <View aria-live="polite" style={styles.texts}>
           <Text variant="heading" role="heading" color="onSummary" isCentered>
             {title}
           </Text>
           {message ? (
-            <Text color="onSummaryVariant" isCentered>
+            <Text color="onSummaryVariant" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} isCentered>
               {message}
             </Text>
           ) : null}

@@ -2,7 +2,7 @@ import { useIsFocused } from "expo-router";
 import { StyleSheet, View } from "react-native";
 
 import { useAppTheme } from "@/hooks/use-app-theme";
-import { useCameraPermission } from "@/hooks/use-camera-permission";
+import type { useCameraPermission } from "@/hooks/use-camera-permission";
 import type { ScanActions } from "@/hooks/use-scan-actions";
 import { useAppStore } from "@/hooks/use-stores";
 
@@ -11,13 +11,13 @@ import { IdentifyingPanel } from "./IdentifyingPanel";
 import { ScanFailurePanel } from "./ScanFailurePanel";
 import { Viewfinder } from "./Viewfinder";
 
-type ScannerProps = { actions: ScanActions };
+type ScannerProps = { actions: ScanActions; permission: ReturnType<typeof useCameraPermission> };
 
 /** The camera preview, and the panels that replace it. */
-export function Scanner({ actions }: ScannerProps) {
+export function Scanner({ actions, permission }: ScannerProps) {
   const backgroundColor = useAppTheme().colors.summaryStart;
   const scanStatus = useAppStore("scan", (state) => state.status);
-  const { status: permissionStatus, requestAccess } = useCameraPermission();
+  const { status: permissionStatus, requestAccess } = permission;
   // A camera that stays mounted in the background can come back with a black preview.
   const isFocused = useIsFocused();
   const isCovered = scanStatus === "identifying" || scanStatus === "failed";

@@ -1,10 +1,11 @@
 import { CameraView } from "expo-camera";
 import { impactAsync } from "expo-haptics";
 import { useRef, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { useLocalizer } from "@/hooks/use-localizer";
+import { useAppStore } from "@/hooks/use-stores";
 
 import { CameraControls } from "./CameraControls";
 import { GalleryButton } from "./GalleryButton";
@@ -24,6 +25,7 @@ type ViewfinderProps = {
 
 export function Viewfinder({ isCovered, onCapture, onPickPhoto }: ViewfinderProps) {
   const { t } = useLocalizer();
+  const isOnline = useAppStore("network", (state) => state.isOnline);
   const cameraRef = useRef<CameraView>(null);
   const [cameraStatus, setCameraStatus] = useState<"starting" | "ready" | "failed">("starting");
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -63,7 +65,7 @@ export function Viewfinder({ isCovered, onCapture, onPickPhoto }: ViewfinderProp
       />
       {!isCovered && (
         <>
-          <LabelGuide />
+          <View style={styles.guide}>{isOnline && <LabelGuide />}</View>
           <CameraControls
             isCameraReady={cameraStatus === "ready"}
             isTorchOn={isTorchOn}
@@ -76,3 +78,5 @@ export function Viewfinder({ isCovered, onCapture, onPickPhoto }: ViewfinderProp
     </>
   );
 }
+
+const styles = StyleSheet.create({ guide: { flex: 1 } });

@@ -6,8 +6,9 @@ import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 
-export type Option<Value> = {
+type Option<Value> = {
   value: Value;
   title: string;
   detail?: string;
@@ -29,6 +30,7 @@ export function OptionList<Value extends string>({
   value,
   onSelect,
 }: OptionListProps<Value>) {
+  const isNarrow = useIsNarrow();
   return (
     <Card hasRows>
       <View role="radiogroup" aria-label={label}>
@@ -49,10 +51,12 @@ export function OptionList<Value extends string>({
                   size={22}
                   color={isSelected ? "primary" : "outline"}
                 />
-                <Text variant={isSelected ? "strong" : "body"} style={styles.title}>
-                  {option.title}
-                </Text>
-                {option.detail ? <Text variant="secondary">{option.detail}</Text> : null}
+                <View style={[styles.texts, !isNarrow && styles.inline]}>
+                  <Text variant={isSelected ? "strong" : "body"} style={!isNarrow && styles.texts}>
+                    {option.title}
+                  </Text>
+                  {option.detail ? <Text variant="secondary">{option.detail}</Text> : null}
+                </View>
               </Touchable>
             </Fragment>
           );
@@ -64,5 +68,6 @@ export function OptionList<Value extends string>({
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 8 },
-  title: { flex: 1 },
+  texts: { flex: 1 },
+  inline: { flexDirection: "row", alignItems: "center", gap: 12 },
 });

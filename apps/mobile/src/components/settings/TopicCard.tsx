@@ -5,15 +5,17 @@ import { Card } from "@/components/Card";
 import type { IconName } from "@/components/Icon";
 import { IconCircle } from "@/components/IconCircle";
 import { Text } from "@/components/Text";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 
 /** `children` are the topic's controls. */
 type TopicCardProps = PropsWithChildren<{ icon: IconName; title: string; message: string }>;
 
 export function TopicCard({ icon, title, message, children }: TopicCardProps) {
+  const isNarrow = useIsNarrow();
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <IconCircle name={icon} />
+        {!isNarrow && <IconCircle name={icon} />}
         <View style={styles.texts}>
           <Text variant="strong" role="heading">
             {title}

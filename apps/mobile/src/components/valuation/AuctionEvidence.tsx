@@ -7,6 +7,7 @@ import { Notice } from "@/components/Notice";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useDisplayMoney } from "@/hooks/use-display-money";
+import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useLocalizer } from "@/hooks/use-localizer";
 import { MIN_TOUCH_SIZE } from "@/lib/theme/theme";
 import { MIN_RELIABLE_SALES_COUNT, type ValueEstimate } from "@/lib/valuation/value-estimate";
@@ -19,6 +20,7 @@ type AuctionEvidenceProps = { estimate: ValueEstimate; catalogId: string | null 
 export function AuctionEvidence({ estimate, catalogId }: AuctionEvidenceProps) {
   const { t, formatDate, formatMoney } = useLocalizer();
   const toDisplayMoney = useDisplayMoney();
+  const isNarrow = useIsNarrow();
   const router = useRouter();
   const { latestSale, salesCount, currency } = estimate;
 
@@ -36,12 +38,15 @@ export function AuctionEvidence({ estimate, catalogId }: AuctionEvidenceProps) {
             onPress={() => router.navigate({ pathname: "/sales", params: { catalogId } })}
             style={styles.row}
           >
-            <Text variant="secondary" style={styles.label}>
-              {t("valueCard.latestSale")} · {formatDate(latestSale.soldAt)}
-            </Text>
-            <Text variant="section">
-              {formatMoney(toDisplayMoney({ amount: latestSale.hammer, currency }))}
-            </Text>
+            <View style={[styles.texts, !isNarrow && styles.inline]}>
+              <View style={[styles.label, !isNarrow && styles.fill]}>
+                <Text variant="secondary">{t("valueCard.latestSale")} ·</Text>
+                <Text variant="secondary">{formatDate(latestSale.soldAt)}</Text>
+              </View>
+              <Text variant="section">
+                {formatMoney(toDisplayMoney({ amount: latestSale.hammer, currency }))}
+              </Text>
+            </View>
             <Icon name="chevron-right" size={20} />
           </Touchable>
         </View>
@@ -53,5 +58,9 @@ export function AuctionEvidence({ estimate, catalogId }: AuctionEvidenceProps) {
 const styles = StyleSheet.create({
   latestSale: { marginTop: 4, marginBottom: -4 },
   row: { minHeight: MIN_TOUCH_SIZE, flexDirection: "row", alignItems: "center", gap: 4 },
-  label: { flex: 1, paddingVertical: 8 },
+  texts: { flex: 1, paddingVertical: 8 },
+  inline: { flexDirection: "row", alignItems: "center", gap: 4 },
+  // The date wraps as a whole.
+  label: { flexDirection: "row", flexWrap: "wrap", columnGap: 4 },
+  fill: { flex: 1 },
 });

@@ -7,7 +7,7 @@ const FONT_WEIGHTS = {
   Inter_600SemiBold: "600",
 } as const;
 
-export type FontFamily = keyof typeof FONT_WEIGHTS;
+type FontFamily = keyof typeof FONT_WEIGHTS;
 
 export function createTypography(usesSystemFont: boolean) {
   function createStyle(fontFamily: FontFamily, fontSize: number, lineHeight: number): TextStyle {
