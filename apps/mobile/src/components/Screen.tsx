@@ -43,7 +43,7 @@ export function Screen({ title, isTab = false, actions, footer, children }: Scre
           variant={isTab ? "title" : "heading"}
           role="heading"
           maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}
-          style={[styles.fill, isTab && styles.tabTitle]}
+          style={[styles.title, isTab && styles.tabTitle]}
         >
           {title}
         </Text>
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
+  title: { flex: 1, marginEnd: 6 },
   tabTitle: { marginStart: 10, marginVertical: 6 },
   footer: {
     paddingHorizontal: SCREEN_MARGIN,

@@ -18,9 +18,7 @@ export function AdConsentCard() {
         <Text variant="strong" role="heading" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
           {t("ads.consentTitle")}
         </Text>
-        <Text variant="caption" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE}>
-          {t("ads.consentMessage")}
-        </Text>
+        <Text variant="caption">{t("ads.consentMessage")}</Text>
       </ScrollView>
       {/* Both answers look the same, so that neither is suggested. */}
       <View style={styles.actions}>

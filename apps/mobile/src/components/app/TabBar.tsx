@@ -53,13 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             <View style={[styles.pill, isSelected && { backgroundColor: colors.primaryContainer }]}>
               <Icon name={isSelected ? selectedIcon : icon} color={color} />
             </View>
-            <Text
-              variant="label"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.3}
-            >
+            <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {t(label)}
             </Text>
           </Pressable>

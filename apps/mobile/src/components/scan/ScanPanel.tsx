@@ -5,7 +5,6 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/Text";
 import { useAppTheme } from "@/hooks/use-app-theme";
-import { MAX_PINNED_FONT_SCALE } from "@/lib/theme/theme";
 
 type ScanPanelProps = PropsWithChildren<{
   graphic: ReactNode;
@@ -41,7 +40,7 @@ export function ScanPanel({ graphic, title, message, photoUri, children }: ScanP
             {title}
           </Text>
           {message ? (
-            <Text color="onSummaryVariant" maxFontSizeMultiplier={MAX_PINNED_FONT_SCALE} isCentered>
+            <Text color="onSummaryVariant" isCentered>
               {message}
             </Text>
           ) : null}

@@ -6,7 +6,7 @@ import { createTypography } from "./typography";
 export const SCREEN_MARGIN = 16;
 export const CARD_RADIUS = 16;
 export const MIN_TOUCH_SIZE = 44;
-/** For text in bars and panels of a fixed size, where larger text would displace the content. */
+/** For text in bars that do not scroll, where larger text would displace the content. */
 export const MAX_PINNED_FONT_SCALE = 1.3;
 /** Keeps a chart unmirrored in right-to-left layouts. */
 export const LEFT_TO_RIGHT = { direction: "ltr" } as const;
