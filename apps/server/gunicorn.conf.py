@@ -23,7 +23,8 @@ workers = int(
 )
 # Twice the scan slots, so that searches and valuations have threads during a burst of scans.
 threads = 16
-keepalive = 5
+# Android reuses a connection that was idle for up to 10 s without checking that it is still open.
+keepalive = 30
 # Covers a worker's start, which loads the models and the catalog index.
 timeout = 120
 control_socket_disable = True

@@ -10,9 +10,9 @@ from identification.ocr.runtime import BgrImage, create_session, resize_image, r
 from identification.ocr.text_box import TextBox, fit_text_box
 
 MODEL_STRIDE = 32
-# ImageNet's statistics find more label text than RapidOCR's default of 127.5 for both.
+# Values near ImageNet's statistics find more label text than RapidOCR's default of 127.5 for both.
 CHANNEL_MEANS = (124, 116, 104)
-CHANNEL_DEVIATIONS = (64, 64, 64)
+CHANNEL_DEVIATION = 64
 # Separating lines needs more resolution than following one does.
 VERTICAL_STRETCH = 1.15
 MAX_ENLARGEMENT = 3.5
@@ -36,7 +36,7 @@ class TextDetector:
             for side in (width / VERTICAL_STRETCH, height * VERTICAL_STRETCH)
         )
         model_input = resize_image(crop, input_width, input_height)
-        probabilities = run_model(self._session, model_input, CHANNEL_MEANS, CHANNEL_DEVIATIONS)[0]
+        probabilities = run_model(self._session, model_input, CHANNEL_MEANS, CHANNEL_DEVIATION)[0]
 
         mask = (probabilities > MIN_PIXEL_PROBABILITY).astype(np.uint8)
         _, labels, stats, _ = cv2.connectedComponentsWithStats(mask)

@@ -40,7 +40,7 @@ class ReadingPass:
 
 
 PASSES = (
-    ReadingPass(label_padding=None, pixel_budget=200_000, width_budget=1900, stroke_pitch=14),
+    ReadingPass(label_padding=None, pixel_budget=200_000, width_budget=1600, stroke_pitch=14),
     ReadingPass(label_padding=1.2, pixel_budget=200_000, width_budget=4000, stroke_pitch=20),
     ReadingPass(label_padding=None, pixel_budget=500_000, width_budget=2500, stroke_pitch=20),
     ReadingPass(label_padding=0.5, pixel_budget=350_000, width_budget=3000, stroke_pitch=24),
@@ -88,8 +88,9 @@ class LabelReader:
         for box in boxes[:MAX_CANDIDATE_COUNT]:
             if transcript.has_final_reading(box):
                 continue
-            width = choose_input_width(photo, box, reading_pass.stroke_pitch)
-            if width + CALL_OVERHEAD_WIDTH > remaining_width:
+            max_width = remaining_width - CALL_OVERHEAD_WIDTH
+            width = choose_input_width(photo, box, reading_pass.stroke_pitch, max_width)
+            if width is None:
                 unread_boxes.append(box)
                 continue
             readings = [self._recognizer.read_box(photo, box, width)]

@@ -55,16 +55,21 @@ class TextRecognizer:
         return Reading(box, text, confidence)
 
 
-def choose_input_width(photo: BgrImage, box: TextBox, stroke_pitch: float) -> int:
-    """Return a width that leaves about `stroke_pitch` columns per vertical stroke.
+def choose_input_width(
+    photo: BgrImage, box: TextBox, stroke_pitch: float, max_width: int
+) -> int | None:
+    """Return a width with about `stroke_pitch` columns per stroke, or None above `max_width`.
 
     The model's time is proportional to its input's width. Widely spaced capitals stay legible
     when squeezed, and condensed lettering reads better when stretched.
     """
+    if _compute_input_width(box, MIN_WIDTH_SCALE) > max_width:
+        return None
     natural_width = _compute_input_width(box)
     stroke_count = _count_strokes(box.crop_image(photo, natural_width, INPUT_HEIGHT))
     scale = (stroke_count * stroke_pitch / natural_width) ** STROKE_WIDTH_EXPONENT
-    return _compute_input_width(box, min(max(scale, MIN_WIDTH_SCALE), MAX_WIDTH_SCALE))
+    width = _compute_input_width(box, min(max(scale, MIN_WIDTH_SCALE), MAX_WIDTH_SCALE))
+    return width if width <= max_width else None
 
 
 def _count_strokes(strip: BgrImage) -> float:

@@ -25,11 +25,12 @@ def create_session(model_name: str, thread_count: int) -> onnxruntime.InferenceS
 
 
 def run_model(
-    session: onnxruntime.InferenceSession, image: BgrImage, mean: ArrayLike, deviation: ArrayLike
+    session: onnxruntime.InferenceSession, image: BgrImage, mean: ArrayLike, deviation: float
 ) -> NDArray[np.float32]:
-    """Return the model's output for one image, standardized by channel."""
-    standardized = (image - np.asarray(mean, np.float32)) / np.asarray(deviation, np.float32)
-    batch = np.ascontiguousarray(standardized.transpose(2, 0, 1)[np.newaxis])
+    """Return the model's output for one image, standardized by `mean` per channel."""
+    batch = image.transpose(2, 0, 1)[np.newaxis].astype(np.float32, order="C")
+    batch -= np.reshape(mean, (-1, 1, 1)).astype(np.float32)
+    batch /= deviation
     output: NDArray[np.float32] = session.run(None, {"x": batch})[0][0]
     return output
 

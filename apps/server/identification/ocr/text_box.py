@@ -63,9 +63,13 @@ class TextBox:
 
     def _measure_overlap(self, other: "TextBox") -> float:
         """Return the fraction of this box's center line that runs through the middle of `other`."""
-        offsets = self.center_line[:, np.newaxis] - _resample_line(other.center_line, 64)
-        distances = np.linalg.norm(offsets, axis=2).min(axis=1)
-        return float(np.mean(distances < 0.4 * other.thickness))
+        offsets = self.center_line[:, np.newaxis] - other._dense_center_line
+        distances = np.hypot(offsets[..., 0], offsets[..., 1]).min(axis=1)
+        return np.count_nonzero(distances < 0.4 * other.thickness) / len(distances)
+
+    @cached_property
+    def _dense_center_line(self) -> Points:
+        return _resample_line(self.center_line, 4 * (CURVE_POINT_COUNT - 1))
 
     def crop_image(self, photo: BgrImage, width: int, height: int) -> BgrImage:
         """Return the text as a straight horizontal strip of the given size."""
@@ -97,11 +101,13 @@ def fit_text_box(core_pixels: Points, pixel_size: float) -> TextBox:
     offsets = np.full(CURVE_POINT_COUNT, (across.min() + across.max()) / 2)
 
     if length > MIN_CURVED_ASPECT_RATIO * thickness:
-        curve = np.polynomial.Polynomial.fit(along, across, 2)
-        residuals = (across - curve(along)) / np.hypot(1, curve.deriv()(along))
+        origin = along.mean()
+        curve = np.polyfit(along - origin, across, 2)
+        slopes = 2 * curve[0] * (along - origin) + curve[1]
+        residuals = (across - np.polyval(curve, along - origin)) / np.hypot(1, slopes)
         if np.ptp(residuals) + pixel_size < MAX_CURVED_THICKNESS_RATIO * thickness:
             thickness = np.ptp(residuals) + pixel_size
-            offsets = curve(positions)
+            offsets = np.polyval(curve, positions - origin)
 
     margin = length * thickness / (2 * (length + thickness))
     center_line = _extend_line(

@@ -6,6 +6,7 @@ import pytest
 
 from identification import services
 from identification.matching import LabelMatches
+from identification.ocr_worker import OcrBusyError
 from tests.images import create_label_jpeg
 
 
@@ -23,11 +24,21 @@ def test_reading_stops_at_the_first_decisive_pass(match_label):
 
 
 def test_no_pass_starts_after_the_deadline(match_label, monkeypatch):
-    monkeypatch.setattr(services, "REFINEMENT_DEADLINE_SECONDS", 0)
+    def read_clock():
+        return match_label.call_count * services.SCAN_DEADLINE_SECONDS
+
+    monkeypatch.setattr(services, "time", Mock(monotonic=read_clock))
 
     services.identify_photo(create_label_jpeg())
 
     assert match_label.call_count == 1
+
+
+def test_scan_that_waits_past_the_deadline_is_refused(monkeypatch):
+    monkeypatch.setattr(services, "SCAN_DEADLINE_SECONDS", 0)
+
+    with pytest.raises(OcrBusyError):
+        services.identify_photo(create_label_jpeg())
 
 
 def test_all_requests_share_one_ocr_thread():

@@ -14,8 +14,12 @@ def draw_strokes(spacing):
 
 
 def test_widely_spaced_lettering_is_squeezed():
-    assert choose_input_width(draw_strokes(spacing=40), BOX, stroke_pitch=16) < NATURAL_WIDTH
+    assert choose_input_width(draw_strokes(spacing=40), BOX, 16, max_width=640) < NATURAL_WIDTH
 
 
 def test_condensed_lettering_is_stretched():
-    assert choose_input_width(draw_strokes(spacing=8), BOX, stroke_pitch=16) > NATURAL_WIDTH
+    assert choose_input_width(draw_strokes(spacing=8), BOX, 16, max_width=640) > NATURAL_WIDTH
+
+
+def test_line_that_needs_more_than_max_width_has_no_width():
+    assert choose_input_width(draw_strokes(spacing=8), BOX, 16, max_width=NATURAL_WIDTH) is None
