@@ -33,6 +33,7 @@ test("sort menu", async ({ app, page }) => {
 test("no search results", async ({ app, page }) => {
   await openWithSamples(app);
   await page.getByRole("searchbox").fill("Brora");
+  await page.getByText(app.t("collection.noResults.title")).waitFor();
   await app.captureScreenshots("collection-no-results");
 });
 

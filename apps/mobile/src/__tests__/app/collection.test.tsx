@@ -1,6 +1,6 @@
 import { failBottleWrites, failKeyListing } from "@dev/fakes/failing-storage";
 import { createFakeValuationClient, createSale } from "@dev/fakes/valuation-clients";
-import { act, fireEvent, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen, waitFor } from "expo-router/testing-library";
 
 import { ApiError } from "@/lib/api/api-error";
 
@@ -190,7 +190,7 @@ describe("the list", () => {
 
     fireEvent.changeText(screen.getByLabelText("Search your collection"), "CHATEAU");
 
-    expect(getListedDistilleries()).toEqual(["Bowmore"]);
+    await waitFor(() => expect(getListedDistilleries()).toEqual(["Bowmore"]));
   });
 
   test("a search hides the total to leave room for the results", async () => {
@@ -204,6 +204,7 @@ describe("the list", () => {
   test("a search without results can be cleared", async () => {
     await renderCollection([SPRINGBANK]);
     fireEvent.changeText(screen.getByLabelText("Search your collection"), "Brora");
+    await screen.findByText("No matching bottles");
 
     await pressButton("Clear search");
 

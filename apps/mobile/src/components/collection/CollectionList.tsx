@@ -23,6 +23,10 @@ const COLLAPSE_ANIMATION = { duration: 200, update: { type: "easeInEaseOut" } } 
 // By default the list follows its top row, which would scroll it after each sort or search.
 const FIXED_SCROLL_OFFSET = { disabled: true };
 
+function getRowKey({ bottle }: BottleRecord): string {
+  return bottle.id;
+}
+
 type CollectionListProps = { collectionTotal: CollectionTotal };
 
 export function CollectionList({ collectionTotal }: CollectionListProps) {
@@ -50,15 +54,19 @@ export function CollectionList({ collectionTotal }: CollectionListProps) {
     },
     [deleteBottle, isMotionReduced],
   );
+  const renderRow = useCallback(
+    ({ item }: { item: BottleRecord }) => (
+      <CollectionRow record={item} onOpen={openBottle} onDelete={deleteRow} />
+    ),
+    [openBottle, deleteRow],
+  );
 
   return (
     <FlashList
       ref={list}
       data={records}
-      keyExtractor={({ bottle }) => bottle.id}
-      renderItem={({ item }) => (
-        <CollectionRow record={item} onOpen={openBottle} onDelete={deleteRow} />
-      )}
+      keyExtractor={getRowKey}
+      renderItem={renderRow}
       maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -40,7 +40,7 @@ export const CollectionRow = memo(function CollectionRow({
   const surfaceStyle = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
 
   return (
-    <SwipeToDelete itemId={bottle.id} onDelete={() => onDelete(bottle.id)}>
+    <SwipeToDelete itemId={bottle.id} onDelete={onDelete}>
       <View style={[styles.surface, surfaceStyle]}>
         <Touchable
           accessibilityActions={[{ name: "delete", label: t("common.delete") }]}

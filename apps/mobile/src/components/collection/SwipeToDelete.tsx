@@ -1,4 +1,11 @@
-import { type PropsWithChildren, useLayoutEffect, useRef, useState } from "react";
+import {
+  memo,
+  type PropsWithChildren,
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from "react";
 import { StyleSheet, View } from "react-native";
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -11,23 +18,36 @@ import { useLocalizer } from "@/hooks/use-localizer";
 const DELETE_THRESHOLD = 88;
 const SPRING_OPTIONS = { mass: 1, stiffness: 1400 };
 
-type SwipeToDeleteProps = PropsWithChildren<{ itemId: string; onDelete: () => void }>;
+const DeleteAction = memo(function DeleteAction() {
+  const backgroundColor = useAppTheme().colors.error;
+  return (
+    <View style={[styles.action, { backgroundColor }]}>
+      <Icon name="trash-can-outline" color="onError" />
+    </View>
+  );
+});
+
+type SwipeToDeleteProps = PropsWithChildren<{ itemId: string; onDelete: (itemId: string) => void }>;
 
 /** Calls `onDelete` after a swipe towards the start edge. A list may recycle it for another item. */
 export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps) {
-  const { colors } = useAppTheme();
   const { isRtl } = useLocalizer();
   const swipeable = useRef<SwipeableMethods>(null);
   // `reset` leaves an opened Swipeable intercepting taps, so each deletion mounts a new one.
   const [deletionCount, setDeletionCount] = useState(0);
+  const itemIdRef = useRef(itemId);
 
-  useLayoutEffect(() => swipeable.current?.reset(), [itemId]);
+  useLayoutEffect(() => {
+    itemIdRef.current = itemId;
+    swipeable.current?.reset();
+  }, [itemId]);
 
-  const renderAction = () => (
-    <View style={[styles.action, { backgroundColor: colors.error }]}>
-      <Icon name="trash-can-outline" color="onError" />
-    </View>
-  );
+  // Swipeable rebuilds its gestures and worklets when a callback changes, so none depends on `itemId`.
+  const deleteItem = useCallback(() => {
+    setDeletionCount((count) => count + 1);
+    onDelete(itemIdRef.current);
+  }, [onDelete]);
+  const renderAction = useCallback(() => <DeleteAction />, []);
 
   return (
     <ReanimatedSwipeable
@@ -40,10 +60,7 @@ export function SwipeToDelete({ itemId, onDelete, children }: SwipeToDeleteProps
       leftThreshold={isRtl ? DELETE_THRESHOLD : Infinity}
       rightThreshold={isRtl ? Infinity : DELETE_THRESHOLD}
       animationOptions={SPRING_OPTIONS}
-      onSwipeableOpen={() => {
-        setDeletionCount((count) => count + 1);
-        onDelete();
-      }}
+      onSwipeableOpen={deleteItem}
     >
       {children}
     </ReanimatedSwipeable>
