@@ -115,6 +115,16 @@ test("a double tap zooms into the photo", async ({ app, page }) => {
   await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(1000);
 });
 
+test("Change match returns to the top of the bottle", async ({ app, page }) => {
+  await openWithSamples(app, "/bottle/sample-0");
+  await page.getByRole("button", { name: /^Change match/ }).click();
+  await page.getByRole("searchbox").fill("Talisker 10");
+
+  await getRow(page, "Talisker 10").first().click();
+
+  await expect(page.getByRole("heading", { name: "10 Year Old" })).toBeInViewport();
+});
+
 test("Refresh all values the sample bottles through the server", async ({ app, page }) => {
   await openWithSamples(app);
 

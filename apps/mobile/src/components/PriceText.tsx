@@ -9,7 +9,7 @@ const MAX_FONT_SCALE = 1.2;
 // The screen margins and the padding of the widest card.
 const HORIZONTAL_INSET = 72;
 // An upper bound on the mean advance of a price's characters in Fraunces, in em.
-const CHARACTER_WIDTH = 0.58;
+const CHARACTER_WIDTH = 0.6;
 
 type PriceTextProps = { children: string; color?: ColorName };
 

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { useIsFocused, useRouter } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
@@ -32,11 +32,17 @@ export function BottleDetail({ record, isJustSaved }: BottleDetailProps) {
   const photoUri = usePhotoUri(bottle.photoPath);
   const name = getBottleName(bottle);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const isFocused = useIsFocused();
+  const matchKey = `${bottle.catalogId} ${name}`;
+  const shownMatchKey = useRef(matchKey);
 
   // Change match is at the bottom, and the new name and value at the top.
+  // A covered screen cannot scroll.
   useEffect(() => {
+    if (!isFocused || shownMatchKey.current === matchKey) return;
+    shownMatchKey.current = matchKey;
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [bottle.catalogId, name]);
+  }, [isFocused, matchKey]);
 
   function openMatchSearch(): void {
     router.navigate({ pathname: "/search", params: { bottleId: bottle.id } });

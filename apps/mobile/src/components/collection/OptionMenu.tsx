@@ -1,6 +1,7 @@
 import { useCallback, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Menu } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "@/components/Icon";
 import { Text } from "@/components/Text";
@@ -35,6 +36,9 @@ export function OptionMenu<Value extends string>({
   useRegisterModal(isOpen);
   // Menu drops its Back button listener whenever this callback changes.
   const closeMenu = useCallback(() => setIsOpen(false), []);
+  // Menu ignores the safe area. At this height it fits on one side of any button without entering it.
+  const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height / 2 - Math.max(insets.top, insets.bottom) - 24;
   const menuColors = {
     backgroundColor: dark ? colors.surfaceVariant : colors.surface,
     borderColor: colors.outlineVariant,
@@ -88,11 +92,12 @@ export function OptionMenu<Value extends string>({
             anchor={<View style={styles.anchor} />}
             anchorPosition="bottom"
             overlayAccessibilityLabel={t("common.close")}
-            keyboardShouldPersistTaps="handled"
             onDismiss={closeMenu}
             contentStyle={[styles.menu, menuColors]}
           >
-            {options.map(renderOption)}
+            <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight }}>
+              {options.map(renderOption)}
+            </ScrollView>
           </Menu>
         </View>
       )}
