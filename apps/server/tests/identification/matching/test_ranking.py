@@ -36,6 +36,10 @@ def test_brand_alone_asks_for_a_further_pass(scan_label):
     assert not scan_label("SPRINGBANK").is_decisive
 
 
+def test_brand_whose_usual_bottling_has_no_age_needs_no_further_pass(scan_label):
+    assert scan_label("STAGG", "BOURBON WHISKEY").is_decisive
+
+
 def test_photo_without_text_asks_for_a_further_pass(scan_label):
     result = scan_label()
     assert (result.matches, result.is_decisive) == ([], False)
