@@ -21,7 +21,9 @@ function getTextProp<Name extends keyof TextProps>(element: Element, name: Name)
 }
 
 function isTextElement(element: HTMLElement): boolean {
-  const hasTextNode = [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE);
+  const hasTextNode = Array.from(element.childNodes).some(
+    (node) => node.nodeType === Node.TEXT_NODE,
+  );
   return hasTextNode || element.matches("input, textarea");
 }
 
@@ -30,7 +32,7 @@ function setFontSize(element: HTMLElement, fontSize: number): void {
 }
 
 function scaleTextElements(fontScale: number): void {
-  const elements = [...document.querySelectorAll<HTMLElement>("#root :not(style)")]
+  const elements = Array.from(document.querySelectorAll<HTMLElement>("#root :not(style)"))
     .filter((element) => !element.hasAttribute(SCALED_ATTRIBUTE) && isTextElement(element))
     .map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
@@ -52,7 +54,7 @@ function scaleTextElements(fontScale: number): void {
 }
 
 function shrinkOverflowingText(): void {
-  for (const element of document.querySelectorAll<HTMLElement>("[data-font-fitted]")) {
+  for (const element of Array.from(document.querySelectorAll<HTMLElement>("[data-font-fitted]"))) {
     const fontSize = Number(element.getAttribute(SCALED_ATTRIBUTE));
     setFontSize(element, fontSize);
     if (element.scrollWidth > element.clientWidth) {
