@@ -1,7 +1,12 @@
 /** Scans a sample photo from the gallery; by default the fakes answer with a priced match. */
 export async function scanBottle(app, scenarios = {}, storage = {}) {
   await app.open("/", {
-    scenarios: { "gallery button": "Springbank 15", identification: "high", valuation: "12 sales", ...scenarios },
+    scenarios: {
+      "gallery button": "Springbank 15",
+      identification: "high",
+      valuation: "12 sales",
+      ...scenarios,
+    },
     storage,
   });
   await app.pressButton("scan.choosePhoto");

@@ -1,4 +1,8 @@
-import { createFakeIdentifyClient, createMatch, FAKE_IDENTIFY_CLIENTS } from "@dev/fakes/identify-clients";
+import {
+  createFakeIdentifyClient,
+  createMatch,
+  FAKE_IDENTIFY_CLIENTS,
+} from "@dev/fakes/identify-clients";
 import {
   createFakeValuationClient,
   createSale,

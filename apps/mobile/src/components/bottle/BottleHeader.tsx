@@ -21,7 +21,8 @@ type BottleHeaderProps = {
 };
 
 export function BottleHeader({ identity, photoUri, badge, onPhotoPress }: BottleHeaderProps) {
-  const { t } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t } = localizer;
   const isNarrow = useIsNarrow();
   const { distillery, expression } = identity;
   const name = expression || distillery;
@@ -49,7 +50,7 @@ export function BottleHeader({ identity, photoUri, badge, onPhotoPress }: Bottle
         >
           {name}
         </Text>
-        <Text variant="secondary">{getBottleSubtitle(identity, t)}</Text>
+        <Text variant="secondary">{getBottleSubtitle(identity, localizer)}</Text>
         {badge ? <View style={styles.badge}>{badge}</View> : null}
       </View>
     </View>

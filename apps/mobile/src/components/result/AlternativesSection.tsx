@@ -16,7 +16,11 @@ type AlternativesSectionProps = {
   onChoose: (match: Match) => void;
 };
 
-export function AlternativesSection({ alternatives, isCorrectable, onChoose }: AlternativesSectionProps) {
+export function AlternativesSection({
+  alternatives,
+  isCorrectable,
+  onChoose,
+}: AlternativesSectionProps) {
   const { t, formatPercent } = useLocalizer();
   const router = useRouter();
   const formatConfidence = ({ confidence }: Match) =>

@@ -7,12 +7,13 @@ type MatchRowProps = { match: Match; value?: string; onPress: () => void };
 
 /** The subtitle holds what tells two bottlings of the same name apart. */
 export function MatchRow({ match, value, onPress }: MatchRowProps) {
-  const { t, formatPercent } = useLocalizer();
+  const localizer = useLocalizer();
+  const { t, formatPercent } = localizer;
   const { abv, bottler, bottling } = match;
   const subtitle = joinFacts([
     bottler,
     bottling,
-    getSizeLabel(match, t),
+    getSizeLabel(match, localizer),
     abv !== null && t("bottleDetails.strength", { percent: formatPercent(abv / 100, 2) }),
   ]);
   return (

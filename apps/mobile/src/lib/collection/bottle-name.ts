@@ -1,4 +1,4 @@
-import type { Translate } from "@/lib/i18n/localizer";
+import type { Localizer, Translate } from "@/lib/i18n/localizer";
 
 import type { BottleIdentity } from "./bottle";
 
@@ -19,9 +19,12 @@ export function getNonStandardVolume({ volumeMl }: BottleIdentity): number | nul
   return volumeMl === null || STANDARD_VOLUMES_ML.includes(volumeMl) ? null : volumeMl;
 }
 
-export function getSizeLabel(identity: BottleIdentity, t: Translate): string | null {
+export function getSizeLabel(
+  identity: BottleIdentity,
+  { t, formatNumber }: Localizer,
+): string | null {
   const volume = getNonStandardVolume(identity);
-  return volume === null ? null : t("bottleDetails.volume", { volume });
+  return volume === null ? null : t("bottleDetails.volume", { volume: formatNumber(volume) });
 }
 
 export function getBottleName({
@@ -35,13 +38,14 @@ export function getAgeLabel(ageYears: number | null, t: Translate): string {
   return ageYears === null ? t("identity.noAge") : t("identity.age", { count: ageYears });
 }
 
-export function getBottleSubtitle(identity: BottleIdentity, t: Translate): string {
+export function getBottleSubtitle(identity: BottleIdentity, localizer: Localizer): string {
+  const { t } = localizer;
   const { ageYears, bottler, bottling } = identity;
   return joinFacts([
     getAgeLabel(ageYears, t),
     bottler,
     bottling,
     !bottler && !bottling && t("identity.distilleryBottling"),
-    getSizeLabel(identity, t),
+    getSizeLabel(identity, localizer),
   ]);
 }
