@@ -1,6 +1,3 @@
-import { StyleSheet, View } from "react-native";
-import { Switch } from "react-native-paper";
-
 import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { Touchable } from "@/components/Touchable";
@@ -8,6 +5,8 @@ import { useLocalizer } from "@/hooks/use-localizer";
 import { useSaveSetting } from "@/hooks/use-save-setting";
 import { useShowsAds } from "@/hooks/use-shows-ads";
 import { useAppStore } from "@/hooks/use-stores";
+
+import { SwitchIndicator } from "./SwitchIndicator";
 
 /** Renders nothing for a user who sees no ads. The whole row is the touch target. */
 export function AdConsentRow() {
@@ -27,14 +26,8 @@ export function AdConsentRow() {
       <ListRow
         title={t("ads.personalised")}
         leading={<Icon name="bullhorn-outline" color="primary" />}
-        trailing={
-          <View aria-hidden style={styles.indicator}>
-            <Switch value={hasConsent} />
-          </View>
-        }
+        trailing={<SwitchIndicator isOn={hasConsent} />}
       />
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({ indicator: { pointerEvents: "none" } });
