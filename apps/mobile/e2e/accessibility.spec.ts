@@ -2,6 +2,7 @@ import {
   findControlsWithoutRole,
   findHorizontalOverflow,
   findLowContrastText,
+  findNestedControls,
   findSmallTargets,
   findUnnamedControls,
   LARGE_FONT_SCENARIOS,
@@ -61,6 +62,7 @@ for (const [name, screen] of Object.entries(SCREENS)) {
 
     expect.soft(await findControlsWithoutRole(page), "controls without a role").toEqual([]);
     expect.soft(await findUnnamedControls(page), "controls without a name").toEqual([]);
+    expect.soft(await findNestedControls(page), "nested controls").toEqual([]);
     expect.soft(await findSmallTargets(page), "targets under 44 points").toEqual([]);
     expect.soft(await findHorizontalOverflow(page), "horizontal overflow").toEqual([]);
     expect.soft(await findLowContrastText(page, "light"), "light theme contrast").toEqual([]);

@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 
 const MIN_TARGET_SIZE = 44;
 const DEV_MENU_TAB = "[data-testid=dev-menu-tab]";
@@ -14,7 +14,6 @@ const NAME_AND_ROLE_RULES = [
   "aria-toggle-field-name",
   "button-name",
   "label",
-  "nested-interactive",
   "role-img-alt",
 ];
 
@@ -41,6 +40,16 @@ export async function findLowContrastText(page, colorScheme) {
 export function findControlsWithoutRole(page) {
   return page
     .locator(`${CONTROLS}:not(button, input, textarea, [role]):visible`)
+    .evaluateAll((controls) => controls.map((control) => control.outerHTML));
+}
+
+/**
+ * VoiceOver cannot reach a control inside another. axe's rule for this also reports an
+ * `aria-hidden` one, which only a browser can focus.
+ */
+export function findNestedControls(page) {
+  return page
+    .locator(`${CONTROLS} ${CONTROLS}:visible`)
     .evaluateAll((controls) => controls.map((control) => control.outerHTML));
 }
 

@@ -32,7 +32,7 @@ export function PhotoViewer({ photoUri, label, onClose }: PhotoViewerProps) {
         <ResumableZoom maxScale={MAX_ZOOM}>
           <Image
             accessible
-            alt={label}
+            accessibilityLabel={label}
             source={{ uri: photoUri }}
             contentFit="contain"
             cachePolicy="memory"

@@ -7,6 +7,7 @@ import { useLocalizer } from "@/hooks/use-localizer";
 import { type ChartSeries, describeChart } from "@/lib/charts/describe-chart";
 import { getTimeLabels } from "@/lib/charts/time-axis";
 import { createValueAxis } from "@/lib/charts/value-axis";
+import { LEFT_TO_RIGHT } from "@/lib/theme/theme";
 
 import { AreaLine } from "./AreaLine";
 import { ChartCursor } from "./ChartCursor";
@@ -14,7 +15,6 @@ import { ChartCursor } from "./ChartCursor";
 const MIN_SECTION_HEIGHT = 36;
 const LABEL_HEIGHT = 24;
 const MAX_LABEL_SCALE = 1.3;
-const LEFT_TO_RIGHT = { direction: "ltr" } as const;
 
 /** `height` is that of the plot. Keep `points` referentially stable, or the line is redrawn. */
 type MoneyChartProps = ChartSeries & { height: number };
