@@ -2,7 +2,6 @@ import { StyleSheet, View } from "react-native";
 
 import { IconCircle } from "@/components/IconCircle";
 import { ListRow } from "@/components/ListRow";
-import { useIsNarrow } from "@/hooks/use-is-narrow";
 import { useLocalizer } from "@/hooks/use-localizer";
 
 const BENEFITS = [
@@ -14,13 +13,12 @@ const BENEFITS = [
 
 export function ProBenefits() {
   const { t } = useLocalizer();
-  const isNarrow = useIsNarrow();
   return (
     <View style={styles.list}>
       {BENEFITS.map(({ icon, title, message }) => (
         <ListRow
           key={icon}
-          leading={!isNarrow && <IconCircle name={icon} />}
+          leading={<IconCircle name={icon} />}
           title={t(title)}
           subtitle={t(message)}
         />
