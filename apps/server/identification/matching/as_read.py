@@ -10,12 +10,13 @@ from identification.matching.index.entry import BrandEntry, Entry
 from identification.matching.label.display import format_words
 from identification.matching.label.label import Label
 from identification.matching.label.lines import Line, Word
-from identification.matching.label.numbers import Number
+from identification.matching.label.numbers import Number, compute_age_from_dates
 from identification.matching.vocabulary import BOILERPLATE_WORDS, CASK_TYPE_WORDS, KNOWN_WORDS
 from identification.matching.words import is_number, split_name
 
 CLEAR_BRAND_STRENGTH = 0.65
 MIN_NUMBER_STRENGTH = 0.3
+MIN_UNKNOWN_WORD_CONFIDENCE = 0.95
 MIN_LINE_SALIENCE = 0.2
 MIN_ADDITIONAL_SALIENCE = 0.55
 # Further lines join the expression if they reach this share of the first line's salience.
@@ -49,14 +50,13 @@ def read_bottling(
     # Where these already identify the bottle, small print adds only noise to its name.
     min_salience = MIN_ADDITIONAL_SALIENCE if bottler or known_name else MIN_LINE_SALIENCE
     expression_words = _select_expression_words(label, named_words, min_salience)
-    cask_number = facts.attributes.smws_code or facts.attributes.cask_number
     entry = Entry(
         brand=brand,
         expression=f"{known_name} {format_words(expression_words)}".strip(),
         bottler=bottler.name if bottler else "",
-        edition=f"Cask {cask_number}" if cask_number else (facts.old_measure or "").title(),
+        edition=_read_release(label),
         cask=_read_cask(label),
-        age_years=_select_number(facts.ages, brand),
+        age_years=_select_number(facts.ages, brand) or compute_age_from_dates(facts.attributes),
         # The Society's code names its bottling, whose label gives the date only as small print.
         vintage=None if facts.attributes.smws_code else _select_number(facts.vintages, brand),
         abv=facts.abv,
@@ -121,7 +121,8 @@ def _select_expression_words(
     min_salience = max(min_salience, MIN_SALIENCE_SHARE * max(saliences.values(), default=0))
     selected: dict[Line, tuple[Word, ...]] = {}
     for line in sorted(saliences, key=lambda line: -saliences[line]):
-        words = _trim_line(line, named_words)
+        garbled_words = {word for word in line.words if _is_garbled(word)}
+        words = _trim_line(line, named_words | garbled_words)
         previous_texts = [word.text for words in selected.values() for word in words]
         is_repeated = any(word.text in "".join(previous_texts) for word in words[:1])
         if (
@@ -134,6 +135,11 @@ def _select_expression_words(
     return tuple(word for line in label.text.lines for word in selected.get(line, ()))
 
 
+def _is_garbled(word: Word) -> bool:
+    is_unknown = not word.quality and not is_number(word.text)
+    return is_unknown and word.line.box.confidence < MIN_UNKNOWN_WORD_CONFIDENCE
+
+
 def _rate_lines(label: Label, named_words: set[Word]) -> dict[Line, float]:
     """Return each line's salience, to which a long line's many words add little."""
     saliences: dict[Line, float] = {}
@@ -141,6 +147,13 @@ def _rate_lines(label: Label, named_words: set[Word]) -> dict[Line, float]:
         if word not in named_words:
             saliences[word.line] = math.hypot(saliences.get(word.line, 0), salience)
     return saliences
+
+
+def _read_release(label: Label) -> str:
+    attributes = label.facts.attributes
+    if cask_number := attributes.smws_code or attributes.cask_number:
+        return f"Cask {cask_number}"
+    return "Single Cask" if label.is_single_cask else (label.facts.old_measure or "").title()
 
 
 def _read_cask(label: Label) -> str:

@@ -42,6 +42,8 @@ def _read_edition(label: Label) -> str:
     attributes = label.facts.attributes
     if attributes.batch:
         return f"Batch {attributes.batch}"
+    if any(vintage.value == attributes.bottling_year for vintage in label.facts.vintages):
+        return ""
     is_stated = attributes.bottling_year and not attributes.sources["bottling_year"].isdigit()
     return f"{attributes.bottling_year} Release" if is_stated else ""
 
@@ -61,7 +63,7 @@ def _find_release_terms(label: Label, entry: Entry) -> str:
 def collect_details(label: Label, entry: Entry) -> tuple[str, ...]:
     """Return what the label shows of `entry`, in the catalog's spelling rather than the OCR's."""
     facts = label.facts
-    is_as_read = entry.catalog_id is None
+    is_as_read = entry.catalog_id is None and not entry.prior
     expression = read_expression(label, entry)
     age = next((age for age in facts.ages if age.value == entry.age_years), None)
     details = []

@@ -1,7 +1,7 @@
 """The competing explanations of a label, each with its features."""
 
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from identification.matching.as_read import (
     AsRead,
@@ -14,7 +14,7 @@ from identification.matching.features import expression, numbers, release
 from identification.matching.features.brand import compare_brand
 from identification.matching.features.candidate import Candidate, Features, create_candidate
 from identification.matching.features.reading import rate_reading
-from identification.matching.features.siblings import compare_siblings
+from identification.matching.features.siblings import compare_siblings, is_core_bottling
 from identification.matching.index.catalog_index import CatalogIndex
 from identification.matching.index.entry import Entry
 from identification.matching.label.label import Label
@@ -28,6 +28,7 @@ from identification.matching.words import split_name
 COMPARISONS = (
     expression.compare_expression,
     expression.compare_grain,
+    expression.compare_flavoring,
     expression.rate_unexplained_text,
     numbers.compare_age,
     numbers.compare_vintage,
@@ -78,6 +79,11 @@ def _create_catalog_hypotheses(label: Label, entries: list[Entry]) -> Iterator[H
             features |= compare_siblings(candidate, own_features, siblings)
             entry = candidate.entry
             is_contradicted = "contradiction" in features
+            if "other_size" in features:
+                # The catalog still names the whisky, but its id would give another size's price.
+                entry = replace(entry, catalog_id=None, volume_ml=label.facts.volume_ml)
+                if is_contradicted or any(_is_same_bottle(entry, other) for other in entries):
+                    continue
             yield Hypothesis(entry if is_contradicted else complete_entry(label, entry), features)
 
 
@@ -106,7 +112,8 @@ def _create_unlisted_hypotheses(
     )
     siblings = [entry for entry in entries if entry.brand is brand]
     as_read = read_bottling(label, brand, _find_listed_expression(label, siblings))
-    is_listed = any(_is_listed_as(as_read, entry) for entry in siblings)
+    listings = [entry for entry in siblings if _is_listed_as(as_read, entry)]
+    is_listed = listings and not (label.has_cask_details and any(map(is_core_bottling, listings)))
     if reading.evidence.quality >= MIN_AS_READ_BRAND_QUALITY and not is_listed:
         yield Hypothesis(
             complete_entry(label, as_read.entry), features | rate_reading(label, as_read)
@@ -124,6 +131,11 @@ def _find_listed_expression(label: Label, entries: list[Entry]) -> str:
     return max(expressions, key=len, default="")
 
 
+def _is_same_bottle(entry: Entry, other: Entry) -> bool:
+    fields = ("brand", "expression", "age_years", "vintage", "bottler", "edition", "volume_ml")
+    return all(getattr(entry, name) == getattr(other, name) for name in fields)
+
+
 def _select_distinct_brands(label: Label) -> list[BrandReading]:
     """Return the strongest brand and its close rivals, unless they only reuse its words."""
     brands: list[BrandReading] = []
@@ -139,7 +151,7 @@ def _select_distinct_brands(label: Label) -> list[BrandReading]:
 def _is_listed_as(as_read: AsRead, entry: Entry) -> bool:
     """Return whether the reading says nothing that `entry` does not, so it is no alternative."""
     read = as_read.entry
-    if read.edition not in ("", entry.edition) or read.volume_ml != entry.volume_ml:
+    if read.edition not in ("", entry.edition):
         return False
     if not (read.age_years or read.vintage or read.bottler or read.expression):
         return True

@@ -5,6 +5,7 @@ from identification.matching.words import split_name
 
 MAX_EXPRESSION_WEIGHT = 1.5
 MAX_UNEXPLAINED_SALIENCE = 1.5
+FLAVORED_PHRASES = ("flavoredwhisky", "flavoredwhiskey", "flavouredwhisky", "flavouredwhiskey")
 
 
 def compare_expression(candidate: Candidate) -> Features:
@@ -54,3 +55,10 @@ def compare_grain(candidate: Candidate) -> Features:
     is_rye = "rye" in split_name(f"{entry.brand.name} {entry.expression}")
     own_grain, other_grain = (rye, bourbon) if is_rye else (bourbon, rye)
     return {} if own_grain else {"grain_conflict": other_grain}
+
+
+def compare_flavoring(candidate: Candidate) -> Features:
+    """A flavored product shares its brand with whiskies, but never their price."""
+    text = candidate.label.text
+    is_flavored = any(text.find_reading(phrase).quality for phrase in FLAVORED_PHRASES)
+    return {"contradiction": 1} if is_flavored else {}

@@ -75,7 +75,7 @@ def compare_volume(candidate: Candidate) -> Features:
     volume_ml, listed_volume_ml = candidate.label.facts.volume_ml, candidate.entry.volume_ml
     if volume_ml is None:
         return {"volume_unread": listed_volume_ml != STANDARD_VOLUME_ML}
-    return {} if volume_ml == listed_volume_ml else {"contradiction": 1}
+    return {} if volume_ml == listed_volume_ml else {"other_size": 1}
 
 
 def _find_other_numbers(

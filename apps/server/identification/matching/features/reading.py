@@ -1,4 +1,3 @@
-from catalog.models import STANDARD_VOLUME_ML
 from identification.matching.as_read import AsRead
 from identification.matching.features.candidate import Features
 from identification.matching.label.label import Label
@@ -16,7 +15,6 @@ def rate_reading(label: Label, as_read: AsRead) -> Features:
         "as_read_vintage": get_strength(label.facts.vintages, entry.vintage),
         "as_read_bottler": bool(entry.bottler),
         "as_read_expression": min(expression_salience, 1),
-        "as_read_other_size": entry.volume_ml != STANDARD_VOLUME_ML,
         "as_read_known_name": bool(as_read.known_name),
         "unlisted_brand": bool(as_read.brand_words),
         "unlisted_brand_salience": max(brand_saliences, default=0),

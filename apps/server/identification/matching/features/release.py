@@ -40,11 +40,13 @@ def compare_cask_number(candidate: Candidate) -> Features:
         or _parse_edition(entry.edition).cask_number
         or SINGLE_CASK_WORDS.intersection(split_name(entry.expression))
     )
-    if may_be_single_cask or not label.facts.attributes.cask_number:
+    if may_be_single_cask:
         return {}
-    if label.text.find_reading("singlecask").quality:
-        return {"cask_number_unexpected": 1, "contradiction": 1}
-    return {"cask_number_unexpected": 1}
+    if label.is_single_cask:
+        return {"contradiction": 1}
+    if label.facts.attributes.cask_number:
+        return {"cask_number_unexpected": 1}
+    return {}
 
 
 def compare_edition(candidate: Candidate) -> Features:

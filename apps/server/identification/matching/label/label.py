@@ -1,3 +1,4 @@
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
@@ -18,6 +19,10 @@ from identification.matching.vocabulary import BRANDS_BY_OWNER
 from identification.text_line import TextLine
 
 FULLY_READ_WORD_COUNT = 15
+_CASK_DETAIL_PATTERN = re.compile(
+    r"\d\d[./]\d\d[./](?:19|20)\d\d|(?:19|20)\d\d[./]\d\d[./]\d\d|\d\d ?bottles", re.IGNORECASE
+)
+MIN_SINGLE_CASK_QUALITY = 0.8
 
 
 @dataclass(frozen=True)
@@ -37,6 +42,15 @@ class Label:
     def completeness(self) -> float:
         """1 if so much text is legible that a printed age or expression would have been read."""
         return min(len(self.text.words) / FULLY_READ_WORD_COUNT, 1)
+
+    @property
+    def is_single_cask(self) -> bool:
+        return self.text.find_reading("singlecask").quality >= MIN_SINGLE_CASK_QUALITY
+
+    @property
+    def has_cask_details(self) -> bool:
+        """Whether it prints a full date or a bottle count, as no core range's front label does."""
+        return any(_CASK_DETAIL_PATTERN.search(line.text) for line in self.text.lines)
 
     def find_independent_bottler(
         self, brand: BrandEntry, explained_words: set[Word]

@@ -8,12 +8,14 @@ from catalog.text import clean_text, fold_text
 from identification.matching.index.lexicon import Lexicon
 from identification.matching.label.layout import compute_prominences
 from identification.matching.label.spelling import Spelling, correct_words
+from identification.matching.vocabulary import KNOWN_WORDS
 from identification.matching.words import find_words
 from identification.text_line import TextLine
 
 # These bound the time that a page of text takes.
 MAX_LINE_COUNT = 60
 MAX_LINE_LENGTH = 100
+_SHORT_WORD_PATTERN = re.compile(r"\b(?=[01]*[A-Za-z])[A-Za-z01]{2,4}\b")
 _ONE_PATTERN = re.compile(r"\b[Il](?=\d(?!\d))")
 _ZERO_PATTERN = re.compile(r"(?<=\b\d)O(?=$| |Y|TH)")
 
@@ -44,7 +46,7 @@ def create_lines(text_lines: Sequence[TextLine], lexicon: Lexicon) -> list[Line]
     boxes = sorted(text_lines, key=lambda box: -box.height)[:MAX_LINE_COUNT]
     boxes.sort(key=lambda box: box.center_y)
     lines = [
-        Line(box, _restore_digits(clean_text(box.text)[:MAX_LINE_LENGTH]), prominence, [])
+        Line(box, _fix_lookalikes(clean_text(box.text)[:MAX_LINE_LENGTH]), prominence, [])
         for box, prominence in zip(boxes, compute_prominences(boxes), strict=True)
     ]
     tokens_by_line = {line: find_words(fold_text(line.text)) for line in lines}
@@ -62,6 +64,12 @@ def create_lines(text_lines: Sequence[TextLine], lexicon: Lexicon) -> list[Line]
     return [line for line in lines if line.words]
 
 
-def _restore_digits(text: str) -> str:
-    """Read "I2 YEARS" as "12 YEARS" and "1O" as "10"."""
+def _fix_lookalikes(text: str) -> str:
+    """Read "I2" as "12" and "1O" as "10", but "01d" as "old" and "N0" as "No"."""
+    text = _SHORT_WORD_PATTERN.sub(_restore_letters, text)
     return _ZERO_PATTERN.sub("0", _ONE_PATTERN.sub("1", text))
+
+
+def _restore_letters(match: re.Match[str]) -> str:
+    word = match[0].replace("0", "o").replace("1", "l")
+    return word if word.lower() in KNOWN_WORDS else match[0]

@@ -10,7 +10,7 @@ from identification.matching.index.postings import Postings
 from identification.matching.label.facts import LabelFacts
 from identification.matching.label.label_text import LabelText
 from identification.matching.label.lines import Word
-from identification.matching.label.readings import Evidence
+from identification.matching.label.readings import Evidence, create_evidence
 from identification.matching.vocabulary import BOILERPLATE_WORDS, KNOWN_WORDS
 from identification.matching.words import split_name
 
@@ -18,6 +18,8 @@ MAX_BRAND_COUNT = 5
 MIN_BRAND_QUALITY = 0.25
 MIN_PARTIAL_DISTINCTIVENESS = 0.45
 MIN_BOTTLER_QUALITY = 0.6
+MIN_FRAGMENT_LENGTH = 3
+MIN_FRAGMENT_COVERAGE = 0.6
 FIRM_BOTTLER_STRENGTH = 0.6
 # Names with fewer distinctive letters also occur in prose and OCR noise.
 DISTINCTIVE_LETTER_COUNT = 7
@@ -96,7 +98,7 @@ def read_bottler(text: LabelText, facts: LabelFacts, index: CatalogIndex) -> Bot
                     )
                 )
     if not readings:
-        return None
+        return _read_fragmented_bottler(text, index)
     readings.sort(key=lambda reading: -reading.strength)
     series = next((reading for reading in readings if reading.series), None)
     if series is None:
@@ -109,6 +111,33 @@ def read_bottler(text: LabelText, facts: LabelFacts, index: CatalogIndex) -> Bot
         series=series.series,
         spellings=series.spellings + company.spellings,
     )
+
+
+def _read_fragmented_bottler(text: LabelText, index: CatalogIndex) -> BottlerReading | None:
+    """Find a curved logo that OCR broke into lines, such as "ATORY", "SIGN" and "VINTAGE"."""
+    fragments = {
+        "".join(word.spelling.source for word in line.words): line
+        for line in text.lines
+        if len(line.text) >= MIN_FRAGMENT_LENGTH and line.words[0].text not in BOILERPLATE_WORDS
+    }
+    for bottler in index.bottlers:
+        for name in (bottler.name, *bottler.aliases):
+            letters = "".join(split_name(name))
+            found = [
+                item for item in fragments if len(item) >= MIN_FRAGMENT_LENGTH and item in letters
+            ]
+            covered = {letters.index(item) + i for item in found for i in range(len(item))}
+            has_broken_word = any(item not in text.lexicon for item in found)
+            if (
+                len(found) > 1
+                and has_broken_word
+                and len(covered) >= MIN_FRAGMENT_COVERAGE * len(letters)
+                and len(covered) >= DISTINCTIVE_LETTER_COUNT
+            ):
+                words = tuple(word for item in found for word in fragments[item].words)
+                evidence = create_evidence(len(covered) / len(letters), words)
+                return BottlerReading(bottler.name, "", (name,), evidence, evidence.quality)
+    return None
 
 
 def _is_bottler_evidence(name: str, evidence: Evidence) -> bool:

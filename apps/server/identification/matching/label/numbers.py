@@ -23,6 +23,9 @@ AGE_KEYWORDS = ("years", "aged", "yearsold", "agedyears", "ans", "jahre")
 MIN_KEYWORD_SIMILARITY = 0.66
 MAX_NUMERAL_LINE_WORD_COUNT = 4
 MAX_YEAR_LINE_WORD_COUNT = 6
+_DATE_ATTRIBUTES = ("vintage", "bottling_year")
+_MONTH_NAMES = ("jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec")
+_NUMERIC_MONTH_PATTERN = re.compile(r"(?<!\d)(0?[1-9]|1[0-2])[./-]\d{4}")
 _YEAR_PATTERN = re.compile(r"19[3-9][0-9]|20[0-9][0-9]")
 # "No. 7", "20th", "46%", "#18" and "01" are not ages.
 _OTHER_NUMBER_WORDS = frozenset({"no", "n", "th"})
@@ -63,6 +66,22 @@ def read_numbers(
     if ages and ages[0].strength >= LIKELY_STRENGTH:
         ages[0], vintages = _reconcile_years(ages[0], vintages, lines)
     return ages, vintages
+
+
+def compute_age_from_dates(attributes: Attributes) -> int | None:
+    """Return the age if the label gives distillation and bottling dates in different months."""
+    start, end = (_read_month(attributes.sources.get(name, "")) for name in _DATE_ATTRIBUTES)
+    if not (attributes.vintage and attributes.bottling_year and start and end) or start == end:
+        return None
+    age_years = attributes.bottling_year - attributes.vintage - (end < start)
+    return age_years if age_years in AGE_RANGE else None
+
+
+def _read_month(date_text: str) -> int | None:
+    if match := _NUMERIC_MONTH_PATTERN.search(date_text):
+        return int(match[1])
+    months = enumerate(_MONTH_NAMES, 1)
+    return next((number for number, name in months if name in date_text.lower()), None)
 
 
 def has_age_keyword(line: Line) -> bool:

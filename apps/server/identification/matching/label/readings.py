@@ -12,6 +12,8 @@ from identification.matching.words import is_number
 
 MAX_PHRASE_WORD_COUNT = 6
 MIN_PHRASE_SIMILARITY = 0.76
+MAX_WORD_PART_LENGTH = 5
+WORD_PART_FACTOR = 0.2
 MIN_FUZZY_PHRASE_LENGTH = 6
 MAX_FUZZY_PHRASE_WORD_COUNT = 4
 _COMPACT_STOCK_PHRASES = {phrase.replace(" ", "") for phrase in STOCK_PHRASES}
@@ -90,11 +92,26 @@ def _read_word(word: Word) -> Iterator[tuple[str, float, Phrase]]:
     spelling = word.spelling
     # A few digits or letters prove little unless the recognizer was sure of them.
     factor = word.line.box.confidence ** (2 if len(spelling.source) <= 3 else 0.3)
+    if _is_start_of_longer_word(word):
+        factor *= WORD_PART_FACTOR
     qualities = {spelling.source: 1, **spelling.qualities}
     if word.text != spelling.text:
         qualities[word.text] = word.quality
     for text, quality in qualities.items():
         yield text, factor * quality, (word,)
+
+
+def _is_start_of_longer_word(word: Word) -> bool:
+    """Return whether `word` is only a short part of one printed word, as in "BLACKberry"."""
+    return (
+        word.text.isascii()
+        and word.text.isalpha()
+        and len(word.text) <= MAX_WORD_PART_LENGTH
+        and any(
+            other.start == word.end and other.text.isalpha() and other.text not in KNOWN_WORDS
+            for other in word.line.words
+        )
+    )
 
 
 def _read_phrase(phrase: Phrase) -> Iterator[tuple[str, float, Phrase]]:

@@ -1,5 +1,7 @@
 import pytest
 
+from identification.text_line import TextLine
+
 
 @pytest.mark.parametrize(
     "lines",
@@ -14,6 +16,9 @@ import pytest
         pytest.param(["BOWMORE", "AGED 12 YEARS", "47ml"], id="an odd miniature"),
         pytest.param(["BOWMORE", "AGED 12 YEARS", "70° PROOF"], id="an unlisted era"),
         pytest.param(["BOWMORE", "AGED 12 YEARS", "SINGLE CASK NO. 4512"], id="a single cask"),
+        pytest.param(["BOWMORE", "AGED 12 YEARS", "SINGLE CASK"], id="an unnumbered cask"),
+        pytest.param(["CROWN ROYAL", "BLACK", "CHERRY FLAVORED WHISKY"], id="a flavoring"),
+        pytest.param(["LAPHROAIG", "AGED 10 YEARS", "1 OF 265 BOTTLES"], id="a bottle count"),
         pytest.param(["ARDBEG", "THUNDERCLAP", "SCOTCH WHISKY"], id="another expression"),
     ],
 )
@@ -72,3 +77,24 @@ def test_miniature_keeps_the_name_of_the_full_bottle(find_best_match):
 def test_cask_description_is_not_the_expression(find_best_match):
     match = find_best_match("BOWMORE", "AGED 19 YEARS", "REFILL SHERRY BUTT", "CADENHEAD")
     assert (match.expression, match.cask) == ("19 Year Old", "Refill Sherry Butt")
+
+
+def test_unlisted_size_has_the_catalog_name_despite_lookalike_digits(find_best_match):
+    match = find_best_match("JACK DANIEL'S", "01d", "N0.7", "WHISKEY", "1,0 Litre")
+    assert (match.expression, match.volume_ml, match.catalog_id) == ("Old No. 7", 1000, None)
+
+
+def test_bottler_in_fragments_is_the_bottler(find_best_match):
+    match = find_best_match("LAPHROAIG", "ATORY", "SIGN", "VINTAGE", "AGED 20 YEARS")
+    assert (match.bottler, match.expression) == ("Signatory", "20 Year Old")
+
+
+def test_age_follows_from_the_dates(find_best_match):
+    match = find_best_match("BOWMORE", "DISTILLED 23.09.1966", "BOTTLED MARCH 2013")
+    assert match.age_years == 46
+
+
+def test_garbled_word_stays_out_of_the_expression(find_best_match):
+    garbled = TextLine("XQRVTH", 0.94, 0.5, 0.6, 0.3, 0.06)
+    match = find_best_match("BOWMORE", "AGED 19 YEARS", other_lines=[garbled])
+    assert match.expression == "19 Year Old"

@@ -68,3 +68,16 @@ def test_slogan_does_not_displace_the_catalog_bottling(find_best_match):
 def test_longer_name_outranks_the_name_that_it_extends(find_best_match):
     match = find_best_match("COMPASS BOX", "THE PEAT MONSTER", "ARCANA")
     assert match.expression == "The Peat Monster Arcana"
+
+
+def test_start_of_a_longer_word_is_not_an_expression(find_best_match):
+    assert find_best_match("CROWN ROYAL", "BLACKBERRY", "WHISKY").expression != "Black"
+
+
+def test_colour_alone_selects_its_label(find_best_match):
+    assert find_best_match("CUTTY SARK", "BLACK", "WHISKY").expression == "Black Label"
+
+
+def test_garbled_rye_outranks_the_shared_expression(find_best_match):
+    match = find_best_match("WOODFORD RESERVE", "DISTILLER'S SELECT", "STRAIGHT RYEWHIKEY")
+    assert match.catalog_id == "woodford-reserve-rye"

@@ -96,3 +96,11 @@ def test_any_text_gives_at_most_five_ordered_probabilities(catalog, lines):
 
 def test_garbled_cask_description_does_not_make_a_whisky_wine(find_best_match):
     assert find_best_match("BOWMORE", "PORT WINE BRERELS").distillery == "Bowmore"
+
+
+def test_match_whose_age_was_not_read_is_not_high(find_best_match):
+    assert find_best_match("GLENMORANGIE", "THE QUINTA RUBAN", "WHISKY").confidence < 0.8
+
+
+def test_match_beside_an_unexplained_name_is_not_high(find_best_match):
+    assert find_best_match("ARDBEG", "CORRYVRECKAN", "THUNDERCLAP").confidence < 0.8
