@@ -18,7 +18,7 @@ _DAY_AND_MONTH = (
 _DATE = rf"[\s:.]*(?:(?:in|on)[\s:]*)?{_DAY_AND_MONTH}(?P<year>(?:19|20)\d\d)(?!\d|'?s\b)"
 _DECADE = r"(?:(?:early|mid|late)[\s-]*)?(?:19|20)\d0'?s\b"
 
-_FOUNDING_PATTERN = re.compile(
+FOUNDING_PATTERN = re.compile(
     r"(?:\best(?:ablished|abd?|'?d|b)?|since|founded|licen[sc]ed|depuis|anno|copyright|©)"
     r"[\s.:,]*(?:in\s*)?(?:1[5-9]|20)\d\d(?!\d)"
 )
@@ -55,7 +55,7 @@ class Years:
 
 
 def extract_years(text: WorkingText, age_years: int | None) -> Years:
-    for match in _FOUNDING_PATTERN.finditer(text.folded):
+    for match in FOUNDING_PATTERN.finditer(text.folded):
         text.consume_match(match)
     if "19" not in text.folded and "20" not in text.folded:
         return Years()

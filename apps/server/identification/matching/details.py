@@ -50,6 +50,9 @@ def _read_edition(label: Label) -> str:
 
 def _find_release_terms(label: Label, entry: Entry) -> str:
     """Return the first two of RELEASE_TERMS that the label adds to the entry's name."""
+    if entry.catalog_id and entry.expression and not _is_expression_read(label, entry):
+        # The terms may be the name of a sibling: "Double Cask" is no edition of Sherry Oak.
+        return ""
     name_words = set(split_name(f"{entry.brand.name} {entry.expression}"))
     terms = [
         term
@@ -60,17 +63,20 @@ def _find_release_terms(label: Label, entry: Entry) -> str:
     return ", ".join(terms[:2])
 
 
+def _is_expression_read(label: Label, entry: Entry) -> bool:
+    return read_expression(label, entry).evidence.quality >= MIN_DETAIL_QUALITY
+
+
 def collect_details(label: Label, entry: Entry) -> tuple[str, ...]:
     """Return what the label shows of `entry`, in the catalog's spelling rather than the OCR's."""
     facts = label.facts
     is_as_read = entry.catalog_id is None and not entry.prior
-    expression = read_expression(label, entry)
     age = next((age for age in facts.ages if age.value == entry.age_years), None)
     details = []
     if is_as_read or label.get_brand_reading(entry.brand.name):
         details.append(entry.brand.name.upper())
-    if is_as_read or expression.evidence.quality >= MIN_DETAIL_QUALITY:
-        details.append(expression.name.upper())
+    if is_as_read or _is_expression_read(label, entry):
+        details.append(read_expression(label, entry).name.upper())
     if age:
         details.append(f"AGED {age.value} YEARS" if age.is_stated else str(age.value))
     if entry.vintage and label.text.find_reading(str(entry.vintage)).quality:

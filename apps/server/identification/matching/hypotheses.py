@@ -68,6 +68,7 @@ def create_hypotheses(label: Label, index: CatalogIndex) -> list[Hypothesis]:
 
 
 def _create_catalog_hypotheses(label: Label, entries: list[Entry]) -> Iterator[Hypothesis]:
+    named_entries = list(entries)
     for brand in dict.fromkeys(entry.brand for entry in entries):
         brand_words = find_brand_words(label, brand)
         brand_features = compare_brand(label, brand, brand_words)
@@ -82,8 +83,9 @@ def _create_catalog_hypotheses(label: Label, entries: list[Entry]) -> Iterator[H
             if "other_size" in features:
                 # The catalog still names the whisky, but its id would give another size's price.
                 entry = replace(entry, catalog_id=None, volume_ml=label.facts.volume_ml)
-                if is_contradicted or any(_is_same_bottle(entry, other) for other in entries):
+                if is_contradicted or any(_is_same_bottle(entry, other) for other in named_entries):
                     continue
+                named_entries.append(entry)
             yield Hypothesis(entry if is_contradicted else complete_entry(label, entry), features)
 
 

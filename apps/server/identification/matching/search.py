@@ -34,6 +34,7 @@ PRIOR_SCORE = 0.7
 OTHER_SIZE_SCORE = -4
 ABV_SCORE = 1
 # Among equal matches, the bottling with the fewest details that the query omits comes first.
+# It applies to the square root of their count, so that a long name does not bury a flagship.
 OMITTED_DETAIL_SCORE = -0.6
 # The score of "none of these". A common bottling that matches every term scores about 5.
 NO_MATCH_SCORE = -0.5
@@ -75,7 +76,7 @@ def _score_terms(terms: list[str], index: CatalogIndex) -> tuple[NDArray[np.intp
     return rows, (
         TERM_SCORE * (matched_weights[rows] - sum(weights))
         + BRAND_SCORE * brand_qualities[rows]
-        + OMITTED_DETAIL_SCORE * np.maximum(omitted_counts[rows], 0)
+        + OMITTED_DETAIL_SCORE * np.sqrt(np.maximum(omitted_counts[rows], 0))
     )
 
 

@@ -82,6 +82,7 @@ STOCK_PHRASES = (
     "distilled and bottled",
     "non chill filtered",
     "natural colour",
+    "triple distilled",
     "years old",
 )
 # A fragment of one of these, such as "NGLE" or "SCO", is the cut-off word and not a name.

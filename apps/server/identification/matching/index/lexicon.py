@@ -53,6 +53,9 @@ class Lexicon:
     def __contains__(self, word: str) -> bool:
         return word in self._words
 
+    def has_name(self, compact_name: str) -> bool:
+        return compact_name in self._words_by_name
+
     def get_weight(self, word: str) -> float:
         """Return 0 to 1: how unlikely a label is to show `word` other than in the whisky's name."""
         if word in BOILERPLATE_WORDS:

@@ -79,7 +79,11 @@ class LabelText:
         return create_evidence(rate_similarity(words, compact_name, alignment.score / 100), words)
 
     def _find_scattered_words(self, words: tuple[str, ...]) -> Evidence:
-        readings = [self.find_reading(word) for word in words]
+        # One printed word supports only one word of a name such as "Triple Triple".
+        readings = [
+            NO_EVIDENCE if word in words[:index] else self.find_reading(word)
+            for index, word in enumerate(words)
+        ]
         weights = [self.lexicon.get_weight(word) for word in words]
         shares = [weight * item.quality for weight, item in zip(weights, readings, strict=True)]
         if not any(shares):

@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 
 from identification.matching.index.lexicon import Lexicon
+from identification.matching.label.founding_year import find_founding_years
 from identification.matching.label.layout import is_continued_by
 from identification.matching.label.lines import Line, Word
 from identification.matching.label.spelling import convert_to_quality
@@ -41,9 +42,11 @@ NO_EVIDENCE = Evidence()
 
 def collect_readings(lines: list[Line], lexicon: Lexicon) -> dict[str, list[Evidence]]:
     readings: dict[str, list[Evidence]] = {}
-    phrases = list(_find_phrases(lines))
+    founding_years = find_founding_years(lines)
+    name_words = [word for line in lines for word in line.words if word not in founding_years]
+    phrases = [phrase for phrase in _find_phrases(lines) if founding_years.isdisjoint(phrase)]
     literal_readings = [
-        *(item for line in lines for word in line.words for item in _read_word(word)),
+        *(item for word in name_words for item in _read_word(word)),
         *(item for phrase in phrases for item in _read_phrase(phrase)),
     ]
     for text, quality, words in literal_readings:
@@ -126,7 +129,11 @@ def _read_phrase(phrase: Phrase) -> Iterator[tuple[str, float, Phrase]]:
 
 def _read_garbled_names(phrases: list[Phrase], lexicon: Lexicon) -> list[tuple[str, float, Phrase]]:
     """Return the brands, bottlers and stock phrases that each phrase resembles, best first."""
-    garbled_phrases = [phrase for phrase in phrases if _is_garbled(phrase)]
+    garbled_phrases = [
+        phrase
+        for phrase in phrases
+        if _is_garbled(phrase) and not _extends_exact_name(phrase, lexicon)
+    ]
     sources = ["".join(_get_sources(phrase)) for phrase in garbled_phrases]
     similar_names = lexicon.find_similar_names(sources, MIN_PHRASE_SIMILARITY)
     readings = [
@@ -150,4 +157,11 @@ def _is_garbled(phrase: Phrase) -> bool:
         and sum(map(len, sources)) >= MIN_FUZZY_PHRASE_LENGTH
         and any(word.quality < 1 or len(word.text) <= 3 for word in phrase)
         and not all(word.text in KNOWN_WORDS or is_number(word.text) for word in phrase)
+    )
+
+
+def _extends_exact_name(phrase: Phrase, lexicon: Lexicon) -> bool:
+    """Return True for "Johnnie Walker Red", which is no misreading of "John Walker & Sons"."""
+    return all(word.quality == 1 for word in phrase) and any(
+        lexicon.has_name("".join(word.text for word in part)) for part in (phrase[:-1], phrase[1:])
     )

@@ -98,3 +98,9 @@ def test_garbled_word_stays_out_of_the_expression(find_best_match):
     garbled = TextLine("XQRVTH", 0.94, 0.5, 0.6, 0.3, 0.06)
     match = find_best_match("BOWMORE", "AGED 19 YEARS", other_lines=[garbled])
     assert match.expression == "19 Year Old"
+
+
+def test_unlisted_size_of_a_bottling_with_two_sizes_is_offered_once(scan_label):
+    matches = scan_label("LAPHROAIG", "AGED 10 YEARS", "SCOTCH WHISKY", "5cl").matches
+    names = [(match.expression, match.bottling) for match in matches]
+    assert names.count(("10 Year Old", None)) == 1

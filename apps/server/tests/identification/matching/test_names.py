@@ -1,6 +1,7 @@
 import pytest
 
 from identification.text_line import TextLine
+from tests.factories import create_bottling, create_brand
 
 
 @pytest.mark.parametrize(
@@ -81,3 +82,38 @@ def test_colour_alone_selects_its_label(find_best_match):
 def test_garbled_rye_outranks_the_shared_expression(find_best_match):
     match = find_best_match("WOODFORD RESERVE", "DISTILLER'S SELECT", "STRAIGHT RYEWHIKEY")
     assert match.catalog_id == "woodford-reserve-rye"
+
+
+@pytest.fixture
+def johnnie_walker(catalog):
+    brand = create_brand("Johnnie Walker", aliases=["John Walker & Sons", "Johnny Walker"])
+    create_bottling(brand, expression="Red Label", prior=5)
+    create_bottling(brand, expression="Blue Label", prior=5)
+    create_bottling(brand, expression="1820", prior=2)
+
+
+@pytest.mark.parametrize("founding_lines", [["ESTD 1820"], ["SINCE", "1820"]])
+def test_founding_year_is_not_an_expression(johnnie_walker, find_best_match, founding_lines):
+    match = find_best_match("JOHNNIE WALKER", "SCOTCH WHISKY", *founding_lines)
+    assert match.expression != "1820"
+
+
+def test_year_without_a_founding_keyword_is_an_expression(johnnie_walker, find_best_match):
+    assert find_best_match("JOHNNIE WALKER", "1820", "SCOTCH WHISKY").expression == "1820"
+
+
+def test_short_word_after_a_brand_is_not_part_of_its_alias(johnnie_walker, find_best_match):
+    match = find_best_match("JOHNNIE WALKER", "RED LABEL", "SCOTCH WHISKY")
+    assert match.matched_details == ("JOHNNIE WALKER", "RED LABEL")
+
+
+def test_one_word_does_not_support_a_repeated_word_twice(find_best_match):
+    create_bottling("Jameson", prior=5)
+    create_bottling("Jameson", expression="Triple Triple", prior=3)
+    assert find_best_match("JAMESON", "TRIPLE DISTILLED", "IRISH WHISKEY").catalog_id == "jameson"
+
+
+def test_sibling_name_is_not_an_edition_of_an_alternative(scan_label):
+    matches = scan_label("MACALLAN", "DOUBLE CASK", "18 YEARS OLD", "SCOTCH WHISKY").matches
+    alternative = next(match for match in matches if match.expression == "18 Year Old Sherry Oak")
+    assert alternative.bottling is None

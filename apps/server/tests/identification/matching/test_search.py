@@ -3,6 +3,7 @@ from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 
 from identification.matching import search_bottlings
+from tests.factories import create_bottling
 
 pytestmark = pytest.mark.usefixtures("catalog")
 
@@ -59,3 +60,8 @@ def test_any_query_gives_at_most_five_probabilities(query):
     matches = search_bottlings(query)
     assert len(matches) <= 5
     assert sum(match.confidence for match in matches) <= 1
+
+
+def test_flagship_with_a_long_name_comes_first():
+    create_bottling("Jack Daniel's", expression="Bonded", prior=4)
+    assert search_bottlings("jack daniels")[0].expression == "Old No. 7"
