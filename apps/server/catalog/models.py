@@ -6,6 +6,7 @@ AGE_RANGE = (1, 100)
 ABV_RANGE = (30, 95)
 VINTAGE_RANGE = (1850, 2100)
 PRIOR_RANGE = (1, 5)
+IMPORTED_PRIOR = 1
 
 
 class Brand(models.Model):

@@ -13,6 +13,8 @@ from catalog.resolution import BottlingResolver
 from catalog.selectors import get_bottling
 from catalog.services import create_catalog_revision, lock_catalog, merge_bottlings
 from catalog.starter_data import BRAND_COLUMNS, StarterData, read_starter_data
+from catalog.starter_strengths import is_distinctive_abv, may_have_several_strengths
+from catalog.strength_variants import get_or_create_variant, parse_plain_id
 
 
 @dataclass(frozen=True)
@@ -86,7 +88,19 @@ def _merge_imported_bottlings() -> int:
     merged_count = 0
     for bottling in imported.iterator():
         starter_id = resolver.find_starter_id(bottling)
-        if starter_id and starter_id != bottling.id:
-            merge_bottlings(bottling.id, starter_id)
+        starter = get_bottling(starter_id) if starter_id else None
+        if starter and (target := _select_merge_target(bottling, starter)) != bottling:
+            merge_bottlings(bottling.id, target.id)
             merged_count += 1
     return merged_count
+
+
+def _select_merge_target(bottling: Bottling, starter: Bottling) -> Bottling:
+    """Keep a strength variant apart from a `starter` that would also take its sister casks."""
+    is_distinct_variant = (
+        bottling.abv is not None
+        and parse_plain_id(bottling.id) is not None
+        and is_distinctive_abv(starter, bottling.abv)
+        and may_have_several_strengths(starter)
+    )
+    return get_or_create_variant(starter, bottling.abv) if is_distinct_variant else starter

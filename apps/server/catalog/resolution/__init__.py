@@ -2,6 +2,6 @@
 
 from catalog.resolution.outcomes import Resolution, SkipReason, Status
 from catalog.resolution.resolver import BottlingResolver
-from catalog.resolution.title import states_abv
+from catalog.resolution.title import read_abv
 
-__all__ = ["BottlingResolver", "Resolution", "SkipReason", "Status", "states_abv"]
+__all__ = ["BottlingResolver", "Resolution", "SkipReason", "Status", "read_abv"]

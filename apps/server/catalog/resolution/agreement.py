@@ -1,10 +1,12 @@
 """Rules for whether a title and a starter bottling agree, one attribute at a time."""
 
+import math
 import re
 
 from catalog.models import PRIOR_RANGE
 from catalog.resolution.starter_entry import StarterEntry
 from catalog.resolution.title import Title
+from catalog.starter_strengths import ABV_TOLERANCE, EXPORT_ABV_RANGE, MAX_MARKET_ABV
 from catalog.terms import (
     AMERICAN_COUNTRY,
     CASK_STRENGTH,
@@ -15,19 +17,28 @@ from catalog.terms import (
     UNCHILLFILTERED,
 )
 
-# Covers rounding and proof conversion: 45.7, 45.8 and 46% are one strength.
-ABV_TOLERANCE = 0.35
-# Many standard releases are 40% in Europe and 43% elsewhere.
-EXPORT_ABV_RANGE = (40, 43.5)
 MIN_CASK_STRENGTH_ABV = 52
 MIN_UNCHILLFILTERED_ABV = 46
 MAX_LIMITED_RELEASE_PRIOR = 3
 MAX_ONE_OFF_PRIOR = 2
 MIN_ONE_OFF_ABV = 47
+# From this age, a strength such as 43.2% is the cask's own.
+MIN_NATURALLY_WEAK_AGE = 40
 # A constant, because a limit relative to today would move sales when a file is imported again.
 MIN_CURRENT_BOTTLING_YEAR = 2020
+# From this age, each year's release has its own price.
+MIN_ANNUAL_RELEASE_AGE = 20
 # An entry's facts can explain these terms, though its names lack them.
 CONDITIONAL_TERMS = frozenset({CASK_STRENGTH, FEIS_ILE, LIMITED, UNCHILLFILTERED})
+# Labels there state no vintage, so a year after the name dates the bottle.
+NON_VINTAGE_COUNTRIES = (AMERICAN_COUNTRY, "Canada")
+
+_OCCASION_PATTERN = re.compile(
+    r"\b(?:inaugural|(?:first|1st) (?:edition|release)|\d+(?:st|nd|rd|th) anniversary"
+    r"|(?:bi)?centenary|bicentennial|jubilee)\b",
+    re.IGNORECASE,
+)
+_DATED_BATCH_PATTERN = re.compile(r"20\d\d-")
 
 
 def is_same_abv(abv: float, other_abv: float) -> bool:
@@ -44,20 +55,21 @@ def agrees_in_abv(title: Title, entry: StarterEntry) -> bool:
     if not title.abv_options:
         return True
     if entry_abv is None:
-        return min(title.abv_options) < MIN_CASK_STRENGTH_ABV or not _is_diluted(entry)
+        return min(title.abv_options) < _get_abv_limit(entry)
     return any(_is_compatible_abv(abv, entry_abv) for abv in title.abv_options)
 
 
-def _is_diluted(entry: StarterEntry) -> bool:
-    """Return whether the entry has no ABV only because markets or years differ: Laphroaig 10."""
-    identity = entry.identity
-    is_core_release = entry.bottling.prior > MAX_LIMITED_RELEASE_PRIOR or identity.era
-    is_cask_strength = CASK_STRENGTH in entry.allowed_terms
-    return bool(identity.age_years and is_core_release) and not is_cask_strength
+def _get_abv_limit(entry: StarterEntry) -> float:
+    """Bound an entry that has no ABV only because markets or years differ: Laphroaig 10."""
+    if not entry.identity.age_years or CASK_STRENGTH in entry.allowed_terms:
+        return math.inf
+    if entry.bottling.prior > MAX_LIMITED_RELEASE_PRIOR:
+        return MAX_MARKET_ABV
+    return MIN_CASK_STRENGTH_ABV if entry.identity.era else math.inf
 
 
 def is_one_off(entry: StarterEntry) -> bool:
-    """Return whether the entry was bottled once, so that a title's year or age adds nothing.
+    """Return whether the entry's strength shows that it was bottled once.
 
     A recurring release has a round strength, or none in the catalog because its batches vary.
     """
@@ -65,7 +77,16 @@ def is_one_off(entry: StarterEntry) -> bool:
     is_rare = entry.bottling.prior <= MAX_ONE_OFF_PRIOR
     # A whole number of US proof is a multiple of 0.5% ABV.
     round_abv_step = 0.5 if entry.bottling.brand.country == AMERICAN_COUNTRY else 1
-    return is_rare and abv > MIN_ONE_OFF_ABV and abv % round_abv_step != 0
+    is_undiluted = (
+        abv > MIN_ONE_OFF_ABV or (entry.identity.age_years or 0) >= MIN_NATURALLY_WEAK_AGE
+    )
+    return is_rare and is_undiluted and abv % round_abv_step != 0
+
+
+def is_single_release(entry: StarterEntry) -> bool:
+    """Return whether the entry was released once, so that a title's year or age adds nothing."""
+    is_occasion = _OCCASION_PATTERN.search(entry.bottling.expression) is not None
+    return is_one_off(entry) or _is_named_batch(entry) or is_occasion
 
 
 def agrees_in_style(title: Title, entry: StarterEntry) -> bool:
@@ -124,9 +145,22 @@ def agrees_in_release(title: Title, entry: StarterEntry) -> bool:
     stated, known = title.identity, entry.identity
     return (
         (stated.era == known.era or is_bottled_in_era(title, entry))
-        and (stated.batch in entry.batches or _is_named_batch(entry))
+        and (stated.batch in entry.batches or _is_only_batch(stated.batch, entry))
         and stated.cask_number == known.cask_number
     )
+
+
+def _is_only_batch(batch: str | None, entry: StarterEntry) -> bool:
+    """Return whether `batch` adds nothing to an entry that has none."""
+    if batch is None or entry.identity.batch:
+        return False
+    if batch == "1":
+        # A rare release whose later batches differed in strength would have no ABV.
+        is_rare = entry.bottling.prior <= MAX_ONE_OFF_PRIOR
+        is_strong = (entry.bottling.abv or 0) >= MIN_CASK_STRENGTH_ABV
+        return (is_rare and is_strong) or is_single_release(entry)
+    is_dated = _DATED_BATCH_PATTERN.match(batch) is not None
+    return _is_named_batch(entry) or (is_dated and is_single_release(entry))
 
 
 def _is_named_batch(entry: StarterEntry) -> bool:
@@ -137,28 +171,41 @@ def _is_named_batch(entry: StarterEntry) -> bool:
 
 def is_bottled_in_era(title: Title, entry: StarterEntry) -> bool:
     """Return whether the title's only year is a bottling year within the entry's decade."""
-    year = title.attributes.bottling_year
-    if year is None or title.attributes.vintage or title.identity.era:
+    if len(title.identity.years) != 1 or title.identity.era:
         return False
-    return entry.identity.era == f"{year // 10}0s"
+    may_be_vintage = (
+        title.brand.country not in NON_VINTAGE_COUNTRIES
+        or title.has_leading_year
+        or title.get_stated_vintage()
+    )
+    if title.attributes.vintage and may_be_vintage:
+        return False
+    return entry.identity.era == f"{min(title.identity.years) // 10}0s"
 
 
 def is_current_bottling(title: Title, entry: StarterEntry) -> bool:
     """Return whether the title only dates a recent bottle of a regular release: "bottled 2023"."""
     years = title.identity.years
-    source = title.attributes.sources.get("bottling_year", "")
-    # A year without a keyword of its own takes that of the name: "Special Release 2021".
-    wording = title.name if source.isdigit() or not source else source
     return (
         len(years) == 1
         and min(years) >= MIN_CURRENT_BOTTLING_YEAR
         and not (title.has_leading_year or title.get_stated_vintage())
-        and not re.search("release|edition", wording, re.IGNORECASE)
+        and not _names_annual_edition(title)
         and not entry.identity.years
         and entry.bottling.prior > MAX_ONE_OFF_PRIOR
         # Without an ABV the entry stands for batches, which their year tells apart.
         and (entry.bottling.abv is not None or entry.bottling.prior == PRIOR_RANGE[1])
     )
+
+
+def _names_annual_edition(title: Title) -> bool:
+    source = title.attributes.sources.get("bottling_year", "").lower()
+    if not source or source.isdigit():
+        # A year without a keyword of its own takes that of the name: "Special Release 2021".
+        return re.search("release|edition", title.name, re.IGNORECASE) is not None
+    # One house writes "2023 Release" where another writes "2023 Bottling".
+    is_old = (title.identity.age_years or 0) >= MIN_ANNUAL_RELEASE_AGE
+    return "edition" in source or ("release" in source and is_old)
 
 
 def agrees_in_years(title: Title, entry: StarterEntry) -> bool:
@@ -189,14 +236,15 @@ def _has_only_one_date(title: Title, entry: StarterEntry) -> bool:
     is_named = bool(entry.identity.terms.distinctive)
     # Several vintages of one name can share a strength such as 53.5%, but hardly 53.7%.
     may_have_other_vintages = title.has_leading_year and (bottling.abv or 0) % 0.5 == 0
-    if is_one_off(entry) and not may_have_other_vintages:
+    if is_single_release(entry) and not may_have_other_vintages:
         # "Dailuaine 1980 34 Year Old Cask Strength" is the only Dailuaine 34 of its kind.
-        is_cask_strength = CASK_STRENGTH in title.identity.terms.distinctive
-        return is_named or is_cask_strength or not title.attributes.vintage
-    # A rare release with its own name, age and strength has one vintage: Timeless 31 is a 1988.
+        is_special = bool({CASK_STRENGTH, LIMITED} & title.identity.terms.distinctive)
+        return is_named or is_special or not title.attributes.vintage
+    # A rare release with its own name, age and strength has one date: Timeless 31 is a 1988.
+    has_vintage = title.has_leading_year and title.attributes.vintage is not None
+    has_same_uneven_abv = title.get_abv() == bottling.abv and (bottling.abv or 0) % 0.5 != 0
     return (
-        title.has_leading_year
-        and title.attributes.vintage is not None
+        (has_vintage or has_same_uneven_abv)
         and is_named
         and bottling.age_years is not None
         and bottling.prior <= MAX_ONE_OFF_PRIOR

@@ -88,7 +88,7 @@ def build_candidate(
     is_age_omitted = stated.age_years is None and known.age_years not in {None, *title.bare_numbers}
     if stated.age_years not in (None, known.age_years):
         has_same_vintage = entry.bottling.vintage in stated.years
-        is_single_release = has_same_vintage or agreement.is_one_off(entry)
+        is_single_release = has_same_vintage or agreement.is_single_release(entry)
         is_named = is_same_cask or known.terms.distinctive - COMMON_TERMS
         if known.age_years or not (is_single_release and is_named):
             return None

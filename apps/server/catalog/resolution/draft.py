@@ -4,15 +4,13 @@ from dataclasses import dataclass, replace
 
 from catalog.attributes.bottler import is_retailer
 from catalog.identity import Identity, build_catalog_id
-from catalog.models import Bottling
+from catalog.models import IMPORTED_PRIOR, Bottling
 from catalog.resolution.candidates import Candidate, agrees_apart_from_abv
 from catalog.resolution.display_name import clean_name
 from catalog.resolution.starter_entry import StarterEntry
 from catalog.resolution.title import Title
 from catalog.terms import CASK_STRENGTH, LIMITED, Terms, build_terms
 from catalog.text import tokenize_text
-
-IMPORTED_PRIOR = 1
 
 # An independent vintage bottling is a single cask of some fill, whether or not its title says so.
 _INDEPENDENT_CASK_TERMS = frozenset({"single", "refill", "fill", "fresh", LIMITED})
@@ -36,7 +34,7 @@ def build_draft(title: Title, candidates: list[Candidate], brand_has_malt: bool)
     if base and title.identity.age_years is None:
         title = replace(title, identity=replace(title.identity, age_years=base.identity.age_years))
     catalog_id = build_catalog_id(_reduce_identity(title, base, brand_has_malt))
-    abv = _get_abv(title)
+    abv = title.get_abv()
     is_strength_variant = abv is not None and any(
         agrees_apart_from_abv(title, candidate, candidates) for candidate in candidates
     )
@@ -61,16 +59,6 @@ def build_bottling(draft: Draft) -> Bottling:
         origin=Bottling.Origin.IMPORTED,
         prior=IMPORTED_PRIOR,
     )
-
-
-def _get_abv(title: Title) -> float | None:
-    """Return the stated ABV as a label prints it: 58.65% is 58.6%, and 80° proof is 46%."""
-    if len(title.abv_options) != 1:
-        return None
-    sources = title.attributes.sources
-    if title.attributes.is_british_proof and sources["abv"] == sources["proof"]:
-        return round(title.abv_options[0], 0)
-    return round(title.abv_options[0] * 100) // 10 / 10
 
 
 def _find_base(title: Title, candidates: list[Candidate]) -> StarterEntry | None:

@@ -1,7 +1,8 @@
-"""Rewrites a house's notation for lot number, count and size into what the parser reads."""
+"""Rewrites a house's notation for lot number, count, size and date into what the parser reads."""
 
 import re
 
+_SHORT_DATE = r"\b(dumped|bottled)(?: on)? \d\d?[-./]\d\d?[-./]"
 _REPLACEMENTS = [
     (re.compile(pattern, re.IGNORECASE), replacement)
     for pattern, replacement in (
@@ -15,6 +16,9 @@ _REPLACEMENTS = [
         ),
         (r"(?<![\w.#])1 ?x(?= |\d)|[(\[](?:x ?)?1[)\]]|\bqty:? ?1\b", ""),
         (r"(?<![\w.])(\.\d+ ?l)", r"0\1"),
+        # A date with a two-digit year, as on Blanton's labels, which began in 1984.
+        (rf"{_SHORT_DATE}([89]\d)\b", r"\1 19\2"),
+        (rf"{_SHORT_DATE}([0-3]\d)\b", r"\1 20\2"),
         # Magnums vary in volume, so the usual one applies only if the title states none.
         (r"^(?!.*\d ?(?:[cm]?l|lit\w+)\b)(.*)\b(?:1 mag|magnum)\b", r"\g<1>1.5L"),
         (r"\b(?:1 mag|magnum)\b", ""),

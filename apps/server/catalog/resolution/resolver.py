@@ -5,7 +5,9 @@ from catalog.naming import get_full_name
 from catalog.resolution.draft import Draft
 from catalog.resolution.imported_index import ImportedIndex
 from catalog.resolution.outcomes import Resolution, SkipReason, Status
-from catalog.resolution.title_classifier import TitleClassifier
+from catalog.resolution.title_classifier import StarterMatch, TitleClassifier
+from catalog.starter_strengths import may_have_several_strengths
+from catalog.strength_variants import build_variant_id
 
 TITLE_CACHE_SIZE = 10_000
 
@@ -28,7 +30,8 @@ class BottlingResolver:
         starter += [bottling for bottling in merged if bottling.origin == Bottling.Origin.STARTER]
         for bottling in starter:
             bottling.brand = brands[bottling.brand_id]
-        self._starter_ids = {bottling.id for bottling in starter}
+        self._starter_by_id = {bottling.id: bottling for bottling in starter}
+        self._starter_ids_with_stated_abv: set[str] = set()
         classifier = TitleClassifier(brands.values(), starter)
         self._classify_title = lru_cache(maxsize=TITLE_CACHE_SIZE)(classifier.classify_title)
 
@@ -45,15 +48,24 @@ class BottlingResolver:
         outcome = self._classify_title(title, size, abv)
         if isinstance(outcome, SkipReason):
             return Resolution(Status.SKIPPED, reason=outcome)
-        if isinstance(outcome, Bottling):
-            return self._build_match(outcome.id)
+        if isinstance(outcome, StarterMatch):
+            return self._resolve_starter_match(outcome)
         return self._resolve_draft(outcome)
 
     def find_starter_id(self, bottling: Bottling) -> str | None:
         """Return the id that an imported `bottling` matches through the starter catalog, if any."""
         size = f"{bottling.volume_ml}ml"
         outcome = self._classify_title(get_full_name(bottling), size, bottling.abv)
-        return self._build_match(outcome.id).catalog_id if isinstance(outcome, Bottling) else None
+        if not isinstance(outcome, StarterMatch):
+            return None
+        return self._build_match(outcome.bottling.id).catalog_id
+
+    def read_matching_abv(self, title: str, starter: Bottling) -> float | None:
+        """Return the ABV that `title` states, if it matches `starter` without a merge."""
+        outcome = self._classify_title(title, f"{starter.volume_ml}ml", None)
+        if isinstance(outcome, StarterMatch) and outcome.bottling == starter:
+            return outcome.stated_abv
+        return None
 
     def save_created_bottlings(self) -> int:
         """Insert the bottlings created since the last call, and return their count."""
@@ -65,16 +77,33 @@ class BottlingResolver:
         merged_ids = {*self._target_ids, *self._target_ids.values()}
         return sorted(self._imported_index.find_unsplit_ids() - merged_ids)
 
+    def find_starter_bottlings_to_check(self) -> list[Bottling]:
+        """Return the starter bottlings whose lots may now state more than one strength."""
+        catalog_ids = sorted(self._starter_ids_with_stated_abv - self._target_ids.keys())
+        bottlings = (self._starter_by_id[catalog_id] for catalog_id in catalog_ids)
+        return list(filter(may_have_several_strengths, bottlings))
+
+    def _resolve_starter_match(self, match: StarterMatch) -> Resolution:
+        # A price list states the current batch's ABV, and prices the release as a whole.
+        if self._can_create and match.stated_abv and match.bottling.abv is None:
+            variant_id = build_variant_id(match.bottling.id, match.stated_abv)
+            if variant_id in self._imported_index:
+                return self._build_match(variant_id)
+            self._starter_ids_with_stated_abv.add(match.bottling.id)
+        return self._build_match(match.bottling.id)
+
     def _resolve_draft(self, draft: Draft) -> Resolution:
-        if draft.catalog_id in self._starter_ids and not draft.is_strength_variant:
-            # The ids are equal though the attributes disagree, as a vintage and a release year can.
-            return Resolution(Status.SKIPPED, reason=SkipReason.AMBIGUOUS)
+        if draft.catalog_id in self._starter_by_id:
+            if not draft.is_strength_variant:
+                # The ids are equal though the attributes disagree: a vintage and a release year.
+                return Resolution(Status.SKIPPED, reason=SkipReason.AMBIGUOUS)
+            self._starter_ids_with_stated_abv.add(draft.catalog_id)
         catalog_id = self._imported_index.select_id(draft)
         if catalog_id in self._imported_index:
             if self._can_create:
                 self._imported_index.record_abv(catalog_id, draft.abv)
             return self._build_match(catalog_id)
-        if catalog_id in self._starter_ids or catalog_id in self._target_ids:
+        if catalog_id in self._starter_by_id or catalog_id in self._target_ids:
             return Resolution(Status.SKIPPED, reason=SkipReason.AMBIGUOUS)
         if not self._can_create:
             return Resolution(Status.SKIPPED, reason=SkipReason.NOT_IN_CATALOG)

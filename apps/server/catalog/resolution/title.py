@@ -48,6 +48,9 @@ class Title:
     has_leading_year: bool
     has_stated_size: bool
 
+    def get_abv(self) -> float | None:
+        return _round_abv(self.attributes, self.abv_options)
+
     def get_stated_vintage(self) -> int | None:
         """Return the vintage only if a keyword or a second year shows that it is one."""
         attributes = self.attributes
@@ -63,7 +66,7 @@ def read_title(
     `official_names` is the normalized text of the brand's official expressions.
     """
     text, official_count = _OFFICIAL_PATTERN.subn(" ", text)
-    text = _SHORT_DECADE_PATTERN.sub(r"19\1s", remove_noise(text))
+    text = _SHORT_DECADE_PATTERN.sub(r"19\1s", remove_noise(text, brand))
     text, old_label_count = _OLD_LABEL_PATTERN.subn(" ", text)
     attributes = parse_attributes(text)
     if old_label_count and not (attributes.era or attributes.vintage or attributes.bottling_year):
@@ -82,9 +85,19 @@ def read_title(
     return [_build_title(brand, text, reading, folded_size, abv) for reading in readings]
 
 
-def states_abv(title: str, brand: Brand) -> bool:
-    """Return whether `title` gives one ABV. On Scotch, "100 Proof" is either 50% or 57%."""
-    return len(_get_abv_options(parse_attributes(remove_noise(title)), brand, None)) == 1
+def read_abv(title: str, brand: Brand) -> float | None:
+    """Return the ABV if `title` gives one. On Scotch, "100 Proof" is either 50% or 57%."""
+    attributes = parse_attributes(remove_noise(title, brand))
+    return _round_abv(attributes, _get_abv_options(attributes, brand, None))
+
+
+def _round_abv(attributes: Attributes, abv_options: tuple[float, ...]) -> float | None:
+    """Return the only option as a label prints it: 58.65% is 58.6%, and 80° proof is 46%."""
+    if len(abv_options) != 1:
+        return None
+    if attributes.is_british_proof and attributes.sources["abv"] == attributes.sources["proof"]:
+        return round(abv_options[0], 0)
+    return round(abv_options[0] * 100) // 10 / 10
 
 
 def _add_age_unit(text: str) -> str | None:

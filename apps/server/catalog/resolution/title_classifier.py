@@ -2,6 +2,7 @@ import html
 from collections import defaultdict
 from collections.abc import Iterable
 from functools import lru_cache
+from typing import NamedTuple
 
 from catalog.drink_type import find_other_drink
 from catalog.models import Bottling, Brand
@@ -19,6 +20,11 @@ from catalog.text import clean_text, fold_text
 MAX_TITLE_LENGTH = 400
 
 
+class StarterMatch(NamedTuple):
+    bottling: Bottling
+    stated_abv: float | None
+
+
 class TitleClassifier:
     """Decides all that depends on the starter catalog alone, and so not on the import order."""
 
@@ -31,7 +37,7 @@ class TitleClassifier:
 
     def classify_title(
         self, title: str, size: str, abv: float | None
-    ) -> Bottling | Draft | SkipReason:
+    ) -> StarterMatch | Draft | SkipReason:
         """Return the starter bottling, the bottling to create, or why there is neither."""
         if len(title) + len(size) > MAX_TITLE_LENGTH:
             return SkipReason.TITLE_TOO_LONG
@@ -47,14 +53,14 @@ class TitleClassifier:
 
     def _match_brand(
         self, branded_title: BrandedTitle, folded_size: str, abv: float | None
-    ) -> Bottling | Draft | None:
+    ) -> StarterMatch | Draft | None:
         matcher = self._get_matcher(branded_title.brand)
         text = matcher.spelling_corrector.correct_text(branded_title.text)
         titles = read_title(branded_title.brand, text, folded_size, abv, matcher.official_names)
         for title in titles:
             candidates = matcher.find_candidates(title)
             if entry := select_match(title, candidates) or matcher.find_only_release(title):
-                return entry.bottling
+                return StarterMatch(entry.bottling, title.get_abv())
             if candidates:
                 break
         if not branded_title.can_create:

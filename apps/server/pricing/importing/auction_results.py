@@ -2,7 +2,7 @@
 
 import itertools
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from contextlib import closing
 from functools import cache
 from pathlib import Path
@@ -18,7 +18,7 @@ from pricing.importing.lot_registry import LotRegistry
 from pricing.importing.lots import LotFile, SoldLot, UnsoldLot
 from pricing.importing.outcomes import ImportResult, OutcomeListener, RowOutcome
 from pricing.importing.sale_batch import SaleBatch
-from pricing.importing.strength_split import split_sales_by_abv
+from pricing.importing.strength_split import split_imported_bottling, split_starter_bottling
 from pricing.importing.table import Row
 from pricing.models import AuctionSale, LotCorrection
 from pricing.selectors import get_rate_table
@@ -70,11 +70,16 @@ class _LotImporter:
     def split_bottlings(self) -> dict[int, str]:
         """Split each bottling that gained a second ABV, and return the new ids by row number."""
         catalog_ids = {}
-        for plain_id in self._resolver.find_unsplit_ids():
-            for sale in split_sales_by_abv(plain_id):
-                if row_number := self._registry.find_row_number(sale.auction_house_id, sale.lot_id):
-                    catalog_ids[row_number] = sale.bottling_id
+        for sale in self._move_sales_to_variants():
+            if row_number := self._registry.find_row_number(sale.auction_house_id, sale.lot_id):
+                catalog_ids[row_number] = sale.bottling_id
         return catalog_ids
+
+    def _move_sales_to_variants(self) -> Iterator[AuctionSale]:
+        for plain_id in self._resolver.find_unsplit_ids():
+            yield from split_imported_bottling(plain_id)
+        for bottling in self._resolver.find_starter_bottlings_to_check():
+            yield from split_starter_bottling(bottling, self._resolver)
 
     def _import_lot(self, lot: SoldLot | UnsoldLot, batch: SaleBatch) -> RowOutcome:
         house_id = self._get_house(lot.house_name).id

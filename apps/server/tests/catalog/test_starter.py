@@ -144,3 +144,15 @@ def test_write_released_ids_adds_new_ids_and_keeps_replacements(write_catalog):
     write_released_ids(directory, ["new"])
 
     assert (directory / "released-ids.csv").read_text() == "id,replaced_by\nnew,\nold,new\n"
+
+
+def test_load_keeps_strength_variants_apart_from_a_new_bottling_without_an_abv(write_catalog):
+    load_starter_catalog(write_catalog(ARDBEG_10))
+    resolver = BottlingResolver()
+    resolver.resolve_title("Ardbeg Rare Malts 58.7%")
+    variant_id = resolver.resolve_title("Ardbeg Rare Malts 61.1%").catalog_id
+    resolver.save_created_bottlings()
+
+    load_starter_catalog(write_catalog(ARDBEG_10, "Ardbeg,Rare Malts,,,,,,,,1,"))
+
+    assert get_bottling(variant_id).id == "ardbeg-malt-rare-abv61p1"

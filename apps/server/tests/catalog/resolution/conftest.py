@@ -40,6 +40,14 @@ BOTTLINGS_BY_ID = {
     "wild-turkey-101": ("Wild Turkey", {"expression": "101", "abv": 50.5}),
     "walker-black": ("Johnnie Walker", {"expression": "Black Label", "age_years": 12}),
     "walker-black-cask": ("Johnnie Walker", {"expression": "Black Cask"}),
+    "raasay-inaugural": ("Raasay", {"expression": "Inaugural Release", "abv": 52, "prior": 2}),
+    "bookers-rye": ("Booker's", {"expression": "Rye", "abv": 68.1, "prior": 1}),
+    "wild-turkey-lineage": ("Wild Turkey", {"expression": "Lineage", "abv": 55.5, "prior": 1}),
+    "wild-turkey-8-1990s": ("Wild Turkey", {"age_years": 8, "edition": "1990s"}),
+    "carsebridge-48": ("Carsebridge", {"age_years": 48, "abv": 43.2, "prior": 1}),
+    "teaninich-17": ("Teaninich", {"age_years": 17, "abv": 55.9, "prior": 2}),
+    "ardbeg-23": ("Ardbeg", {"expression": "Something", "age_years": 23, "abv": 46.3, "prior": 2}),
+    "ardbeg-25": ("Ardbeg", {"age_years": 25, "abv": 46}),
     "pappy-15": (
         "Pappy Van Winkle",
         {"expression": "Family Reserve", "age_years": 15, "prior": 4},
@@ -54,7 +62,9 @@ def catalog(db):
     for name in ("Wild Turkey", "Pappy Van Winkle"):
         create_brand(name, country="United States")
     create_brand("Suntory")
-    create_brand("Yamazaki", aliases=["山崎"], distillery="Suntory")
+    create_brand(
+        "Yamazaki", aliases=["山崎"], distillery="Suntory", region="Osaka", country="Japan"
+    )
     for catalog_id, (brand, fields) in BOTTLINGS_BY_ID.items():
         create_bottling(brand, id=catalog_id, **fields)
 

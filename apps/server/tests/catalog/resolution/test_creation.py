@@ -23,7 +23,9 @@ def import_title(resolver, title):
         "1990s",
         "pre-2017",
         "2019 Release",
-        "2023 Release",
+        "2023 Edition",
+        "Wooden Box",
+        "/ Lighted Display Box",
         "bottled 2003",
         "Magnum",
         "(1 BT50)",
@@ -54,6 +56,14 @@ def test_variant_never_joins_the_standard_bottle(resolver, suffix):
         "Chichibu 2009 Chibidaru",
         "Ardbeg Smoketrails 70cl",
         "Glenfiddich 18 Year Old 58.8%",
+        "Laphroaig 10 Year Old 48%",
+        "Ardbeg 25 Year Old 2023 Release",
+        "Ardbeg Uigeadail Batch 1",
+        "Booker's Rye Batch 2",
+        "Lagavulin 16 Year Old 1985",
+        "Wild Turkey 1991 8 Year Old",
+        "Yamazaki 12 Year Old, Hokkaido",
+        "Yamazaki 12 Year Old, Osaka Expo",
     ],
 )
 def test_attribute_that_tells_releases_apart_creates_a_bottling(resolver, title):
@@ -114,6 +124,14 @@ def test_age_never_joins_a_regular_release_without_one(resolver):
         (
             ["GlenDronach 18 Year Old Allardice 2017 Bottling", "Glendronach 18yo 2017 Release"],
             "glendronach-18yo-2017",
+        ),
+        (
+            ["Macallan Edition No.6 Wooden Box", "Macallan Edition No. 6 / Wooden Case"],
+            "macallan-6-box-wooden",
+        ),
+        (
+            ["Wild Turkey Red Dumped 3-18-24", "Wild Turkey Red dumped 6/7/24"],
+            "wild-turkey-red-2024",
         ),
     ],
 )

@@ -40,6 +40,11 @@ def test_spellings_of_the_standard_bottle_match_it(resolver, title):
         "Lagavulin 16 Y.O. 75cl w/ box",
         "Lagavulin 16 Year Old w/o box",
         "Lagavulin 16 Year Old in wooden presentation case",
+        "Lagavulin 16 Year Old (wooden box)",
+        "Lagavulin 16 Year Old, Wooden Box",
+        "Lagavulin 16 Year Old Original Wooden Case",
+        "Lagavulin 16 Year Old Gift Box",
+        "Lagavulin 16 Year Old L24B0995",
         "Lagavulin 16 Year Old with hip flask",
         "Lagavulin 16 Year Old (level into neck)",
         "Lagavulin 16 Year Old - never opened",
@@ -53,7 +58,7 @@ def test_wording_about_the_lot_does_not_prevent_the_match(resolver, title):
     assert_match(resolver.resolve_title(title), "lagavulin-16")
 
 
-@pytest.mark.parametrize("suffix", ["2023 Bottling", "(bottled 2021)", "(2022)"])
+@pytest.mark.parametrize("suffix", ["2023 Bottling", "2023 Release", "(bottled 2021)", "(2022)"])
 def test_recent_bottling_year_of_a_regular_release_matches_it(resolver, suffix):
     assert_match(resolver.resolve_title(f"Lagavulin 16 Year Old {suffix}"), "lagavulin-16")
 
@@ -132,6 +137,41 @@ def test_abv_selects_the_cask_strength_sibling(resolver, abv, expected_id):
 
 def test_one_off_release_matches_with_an_age_and_year_that_the_catalog_lacks(resolver):
     assert_match(resolver.resolve_title("Ardbeg Ardbog 10 Year Old 2013 Release"), "ardbeg-ardbog")
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_id"),
+    [
+        ("Raasay Inaugural Release 2020", "raasay-inaugural"),
+        ("Booker's 7 Year Old The Lumberyard Batch", "bookers-lumberyard"),
+        ("Booker's Rye #2016-LE", "bookers-rye"),
+        ("Wild Turkey Lineage Batch #1", "wild-turkey-lineage"),
+        ("Carsebridge 1970 Cask Strength 48 Year Old", "carsebridge-48"),
+        ("Teaninich 1999 17 Year Old Limited Release", "teaninich-17"),
+        ("Ardbeg Something b. 2017, 23 years old 46.3%", "ardbeg-23"),
+    ],
+)
+def test_year_age_or_batch_adds_nothing_to_a_single_release(resolver, title, expected_id):
+    assert_match(resolver.resolve_title(title), expected_id)
+
+
+def test_year_after_the_name_of_a_bourbon_selects_its_decade(resolver):
+    assert_match(resolver.resolve_title("Wild Turkey 8 Year Old 1991"), "wild-turkey-8-1990s")
+
+
+@pytest.mark.parametrize(
+    "suffix",
+    [
+        ", Osaka",
+        ", Osaka, Japan",
+        " - Osaka",
+        " (Osaka Prefecture)",
+        ", Osaka (70cl)",
+        ", Osaka, 43%",
+    ],
+)
+def test_origin_of_the_brand_does_not_prevent_the_match(resolver, suffix):
+    assert_match(resolver.resolve_title(f"Yamazaki 12 Year Old{suffix}"), "yamazaki-12")
 
 
 def test_official_name_that_is_also_a_bottlers_series_matches(resolver):
