@@ -1,3 +1,4 @@
+import re
 from functools import lru_cache
 
 from catalog.models import Bottling, BottlingAlias, Brand
@@ -54,8 +55,9 @@ class BottlingResolver:
 
     def find_starter_id(self, bottling: Bottling) -> str | None:
         """Return the id that an imported `bottling` matches through the starter catalog, if any."""
-        size = f"{bottling.volume_ml}ml"
-        outcome = self._classify_title(get_full_name(bottling), size, bottling.abv)
+        # The stored name says "2023 Release" also for a title that named a special edition.
+        name = re.sub(r"(?<=\d{4} )Release\b", "Edition", get_full_name(bottling))
+        outcome = self._classify_title(name, f"{bottling.volume_ml}ml", bottling.abv)
         if not isinstance(outcome, StarterMatch):
             return None
         return self._build_match(outcome.bottling.id).catalog_id

@@ -76,6 +76,17 @@ def test_load_merges_an_equal_imported_bottling(write_catalog, expression):
     assert Bottling.objects.count() == 2
 
 
+def test_load_keeps_an_imported_edition_apart_from_the_regular_release(write_catalog):
+    load_starter_catalog(write_catalog(ARDBEG_10))
+    resolver = BottlingResolver()
+    imported_id = resolver.resolve_title("Ardbeg 10 Year Old 2023 Edition").catalog_id
+    resolver.save_created_bottlings()
+
+    load_starter_catalog(write_catalog(ARDBEG_10, UIGEADAIL))
+
+    assert get_bottling(imported_id).origin == Bottling.Origin.IMPORTED
+
+
 def test_load_keeps_an_operators_merge(write_catalog):
     load_starter_catalog(write_catalog(ARDBEG_10, UIGEADAIL))
     merge_bottlings("ardbeg-uigeadail", "ardbeg-10yo")
