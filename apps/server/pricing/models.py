@@ -2,6 +2,9 @@ from django.db import models
 
 from catalog.models import Bottling
 
+# A sale's URL is part of an index entry, which PostgreSQL limits to 2,704 bytes.
+MAX_URL_LENGTH = 2_048
+
 
 class AuctionHouse(models.Model):
     name = models.TextField(unique=True)
@@ -36,11 +39,11 @@ class AuctionSale(models.Model):
             ),
         ]
         indexes = [
-            # The included columns let the price history be read from the index alone.
+            # A bottling's sales are scattered over the table, so a valuation reads only this index.
             models.Index(
-                fields=["bottling", "-sold_at"],
-                include=["auction_house", "currency", "hammer"],
-                name="sale_bottling_history",
+                fields=["bottling", "-sold_at", "-id"],
+                include=["auction_house", "currency", "hammer", "url"],
+                name="sale_bottling_valuation",
             )
         ]
 

@@ -1,10 +1,11 @@
 """Arithmetic on integer minor units. Every result is exact, then rounded half up once."""
 
 import datetime
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 from fractions import Fraction
+from functools import cache
 
 ZERO_EXPONENT_CURRENCIES = frozenset({"ISK", "JPY", "KRW"})
 
@@ -46,18 +47,18 @@ class MoneyConverter:
     def __init__(self, rates: RateTable, target_currency: str) -> None:
         self._rates = rates
         self._target_units_per_euro = rates.get_minor_units_per_euro(target_currency)
-        self._ratio_by_currency: dict[str, tuple[int, int]] = {}
+        self._get_ratio = cache(self._compute_ratio)
 
     def convert_amount(self, amount: int, currency: str) -> int:
         numerator, denominator = self._get_ratio(currency)
         return divide_half_up(amount * numerator, denominator)
 
-    def convert_amounts(self, amounts: Sequence[int], currency: str) -> list[int]:
+    def convert_amounts(self, amounts: Iterable[int], currency: str) -> list[int]:
         numerator, denominator = self._get_ratio(currency)
-        return [divide_half_up(amount * numerator, denominator) for amount in amounts]
+        # divide_half_up, inlined because a price history converts thousands of amounts.
+        factor, divisor = 2 * numerator, 2 * denominator
+        return [(amount * factor + denominator) // divisor for amount in amounts]
 
-    def _get_ratio(self, currency: str) -> tuple[int, int]:
-        if currency not in self._ratio_by_currency:
-            ratio = self._target_units_per_euro / self._rates.get_minor_units_per_euro(currency)
-            self._ratio_by_currency[currency] = ratio.as_integer_ratio()
-        return self._ratio_by_currency[currency]
+    def _compute_ratio(self, currency: str) -> tuple[int, int]:
+        ratio = self._target_units_per_euro / self._rates.get_minor_units_per_euro(currency)
+        return ratio.as_integer_ratio()

@@ -2,8 +2,6 @@ from typing import Any
 
 from rest_framework import serializers
 
-from pricing.valuation import Sale
-
 
 class ValuationQuerySerializer(serializers.Serializer[Any]):
     catalogId = serializers.CharField(source="catalog_id", max_length=500)
@@ -17,20 +15,24 @@ class ValuationQuerySerializer(serializers.Serializer[Any]):
         return currency.upper()
 
 
+class SaleListSerializer(serializers.ListSerializer[Any]):
+    """Skips the per-field dispatch, which would dominate a response with thousands of sales."""
+
+    def to_representation(self, data: Any) -> list[dict[str, Any]]:
+        return [
+            {"soldAt": sold_at, "hammer": hammer, "auctionHouse": auction_house, "url": url}
+            for sold_at, hammer, auction_house, url in data
+        ]
+
+
 class SaleSerializer(serializers.Serializer[Any]):
     soldAt = serializers.DateField()
     hammer = serializers.IntegerField()
     auctionHouse = serializers.CharField()
     url = serializers.URLField(allow_null=True)
 
-    def to_representation(self, instance: Sale) -> dict[str, Any]:
-        # A response can hold thousands of sales, and per-field dispatch would dominate its time.
-        return {
-            "soldAt": instance.sold_at.isoformat(),
-            "hammer": instance.hammer,
-            "auctionHouse": instance.auction_house,
-            "url": instance.url,
-        }
+    class Meta:
+        list_serializer_class = SaleListSerializer
 
 
 class RetailSourceSerializer(serializers.Serializer[Any]):

@@ -7,6 +7,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from catalog.selectors import get_bottling
+from config.renderers import OrjsonRenderer
 from config.serializers import ErrorSerializer
 from pricing.selectors import MissingExchangeRatesError, get_rate_table
 from pricing.serializers import ValuationQuerySerializer, ValuationSerializer
@@ -20,6 +21,7 @@ class ExchangeRatesUnavailable(APIException):
 
 
 class ValuationView(APIView):
+    renderer_classes = [OrjsonRenderer]
     throttle_scope = "valuation"
 
     @extend_schema(

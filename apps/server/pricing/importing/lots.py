@@ -13,6 +13,7 @@ from pricing.importing.cells import CellReader, FileOptions, PriceReader, read_b
 from pricing.importing.errors import InvalidCellError
 from pricing.importing.number_cells import SCIENTIFIC_NOTATION
 from pricing.importing.table import Row, Table
+from pricing.models import MAX_URL_LENGTH
 from pricing.money import RateTable
 
 REQUIRED_COLUMNS = ("auction_house", "lot_id", "title", "sold_at", "hammer", "currency")
@@ -97,4 +98,7 @@ def _read_url(row: Row) -> str:
         validate_https_url(text)
     except ValidationError:
         raise InvalidCellError("url", text, "is not an HTTPS URL") from None
-    return iri_to_uri("https" + text[len("https") :])
+    url = iri_to_uri("https" + text[len("https") :])
+    if len(url) > MAX_URL_LENGTH:
+        raise InvalidCellError("url", text, f"is longer than {MAX_URL_LENGTH} bytes when encoded")
+    return url
