@@ -7,7 +7,7 @@ from contextlib import closing
 from functools import cache
 from pathlib import Path
 
-from django.db import transaction
+from django.db import connection, transaction
 
 from catalog.resolution import BottlingResolver, SkipReason, Status
 from catalog.services import lock_catalog
@@ -24,6 +24,8 @@ from pricing.models import AuctionSale, LotCorrection
 from pricing.selectors import get_rate_table
 
 BATCH_SIZE = 1_000
+MIN_ANALYZE_SALE_COUNT = 10_000
+ANALYZE_GROWTH_FACTOR = 4
 
 
 @transaction.atomic
@@ -38,9 +40,22 @@ def import_auction_results(
     with closing(LotRegistry()) as registry:
         importer = _LotImporter(lot_file, registry, listener)
         rows = iter(lot_file.rows)
+        analyze_threshold = MIN_ANALYZE_SALE_COUNT
         while batch_rows := list(itertools.islice(rows, BATCH_SIZE)):
             change_counts += importer.import_rows(batch_rows)
+            if change_counts["added"] >= analyze_threshold:
+                _analyze_sales()
+                analyze_threshold *= ANALYZE_GROWTH_FACTOR
         return ImportResult(change_counts, importer.split_bottlings())
+
+
+def _analyze_sales() -> None:
+    """Update the planner's statistics, which autovacuum cannot do for uncommitted rows.
+
+    Without them, each batch scans the whole table for its lots, and the import is quadratic.
+    """
+    with connection.cursor() as cursor:
+        cursor.execute(f"ANALYZE {AuctionSale._meta.db_table}")
 
 
 class _LotImporter:

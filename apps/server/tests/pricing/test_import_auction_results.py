@@ -2,6 +2,7 @@ from datetime import date
 
 import pytest
 from django.core.management import CommandError, call_command
+from django.db import connection
 
 from catalog.models import Bottling
 from pricing.importing.auction_results import BATCH_SIZE
@@ -197,6 +198,23 @@ def test_sale_is_stored_without_a_url_that_is_not_https(import_lots, url):
 
     assert f"row 2: url {url!r} is not an HTTPS URL" in outcome["reason"]
     assert AuctionSale.objects.get().url == ""
+
+
+def test_sale_is_stored_without_a_url_that_is_too_long_when_encoded(import_lots):
+    (outcome,) = import_lots(format_lot_row(url=f"https://lots.example/{'山' * 300}"))
+
+    assert "is longer than 2048 bytes when encoded" in outcome["reason"]
+    assert AuctionSale.objects.get().url == ""
+
+
+def test_large_import_updates_the_planner_statistics(import_lots, monkeypatch):
+    monkeypatch.setattr("pricing.importing.auction_results.MIN_ANALYZE_SALE_COUNT", BATCH_SIZE)
+
+    import_lots(*format_full_batch())
+
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT attname FROM pg_stats WHERE tablename = 'pricing_auctionsale'")
+        assert ("lot_id",) in cursor.fetchall()
 
 
 def test_file_without_a_valid_row_fails(import_lots):
