@@ -169,6 +169,20 @@ describe("value", () => {
     });
   });
 
+  test("correcting a name keeps the region, cask, batch and size", async () => {
+    const details = { region: "Campbeltown", cask: "Rum", bottling: "Batch 4", volumeMl: 1000 };
+    const { services } = await scanFromGallery({
+      matches: [createMatch({ ...details, distillery: "Sprinqbank", catalogId: null })],
+    });
+    await pressButton("Correct the details");
+    fireEvent.changeText(screen.getByDisplayValue("Sprinqbank"), "Springbank");
+
+    await pressButton("Save to collection");
+
+    const [{ bottle }] = await readStoredRecords(services.storage);
+    expect(bottle).toMatchObject({ ...details, distillery: "Springbank" });
+  });
+
   test("a retail price names its market in words", async () => {
     await scanFromGallery({ valuationClient: FAKE_VALUATION_CLIENTS["retail only"] });
 

@@ -24,6 +24,14 @@ const FIELDS: { name: ManualEntryField; input: TextInputProps; error?: MessageKe
     error: "manualEntry.vintageError",
   },
   { name: "bottler", input: NAME_INPUT },
+  { name: "bottling", input: NAME_INPUT },
+  { name: "cask", input: NAME_INPUT },
+  { name: "region", input: NAME_INPUT },
+  {
+    name: "volumeMl",
+    input: { inputMode: "numeric", maxLength: 5 },
+    error: "manualEntry.volumeMlError",
+  },
 ];
 
 export type ManualEntryFieldsRef = { focusField: (name: ManualEntryField) => void };

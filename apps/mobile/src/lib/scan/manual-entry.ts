@@ -5,6 +5,8 @@ import { normalizeDigits } from "@/lib/money/decimal-text";
 
 export const MAX_NAME_LENGTH = 80;
 const MIN_VINTAGE = 1800;
+const MIN_VOLUME_ML = 10;
+const MAX_VOLUME_ML = 20_000;
 
 /** A blank field is null. `pattern` excludes what Number would also accept, such as "1e1". */
 function createNumberSchema(pattern: RegExp, numberSchema: z.ZodNumber) {
@@ -31,6 +33,10 @@ const manualEntrySchema = z.object({
       .refine((year) => year <= new Date().getFullYear()),
   ),
   bottler: nameSchema,
+  bottling: nameSchema,
+  cask: nameSchema,
+  region: nameSchema,
+  volumeMl: createNumberSchema(/^\d+$/, z.number().min(MIN_VOLUME_ML).max(MAX_VOLUME_ML)),
 });
 
 export type ManualEntry = z.input<typeof manualEntrySchema>;
@@ -43,6 +49,10 @@ export const EMPTY_MANUAL_ENTRY: ManualEntry = {
   abv: "",
   vintage: "",
   bottler: "",
+  bottling: "",
+  cask: "",
+  region: "",
+  volumeMl: "",
 };
 
 /** Names the bottle as the catalog does: "1998 18 Year Old Sherry Oak". */
@@ -56,7 +66,7 @@ function formatExpression(name: string, age: number | null, vintage: number | nu
 
 /** Fills the form from `identity`. The name omits what `formatExpression` adds back. */
 export function createManualEntry(identity: BottleIdentity): ManualEntry {
-  const { distillery, expression, ageYears, abv, vintage, bottler } = identity;
+  const { distillery, expression, ageYears, abv, vintage } = identity;
   const prefix = formatExpression("", ageYears, vintage);
   return {
     distillery,
@@ -64,7 +74,11 @@ export function createManualEntry(identity: BottleIdentity): ManualEntry {
     age: String(ageYears ?? ""),
     abv: String(abv ?? ""),
     vintage: String(vintage ?? ""),
-    bottler: bottler ?? "",
+    bottler: identity.bottler ?? "",
+    bottling: identity.bottling ?? "",
+    cask: identity.cask ?? "",
+    region: identity.region ?? "",
+    volumeMl: String(identity.volumeMl ?? ""),
   };
 }
 
@@ -87,10 +101,10 @@ export function parseManualEntry(entry: ManualEntry): {
     abv: data.abv,
     vintage: data.vintage,
     bottler: data.bottler || null,
-    bottling: null,
-    region: null,
-    cask: null,
-    volumeMl: null,
+    bottling: data.bottling || null,
+    cask: data.cask || null,
+    region: data.region || null,
+    volumeMl: data.volumeMl,
     catalogId: null,
     confidence: 1,
   };

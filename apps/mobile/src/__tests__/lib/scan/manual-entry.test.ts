@@ -1,4 +1,6 @@
-import { EMPTY_MANUAL_ENTRY, parseManualEntry } from "@/lib/scan/manual-entry";
+import { createManualEntry, EMPTY_MANUAL_ENTRY, parseManualEntry } from "@/lib/scan/manual-entry";
+
+import { createIdentity } from "../../helpers/collection-fixtures";
 
 function parseFields(fields) {
   return parseManualEntry({ ...EMPTY_MANUAL_ENTRY, distillery: "Glen Nowhere", ...fields });
@@ -11,6 +13,22 @@ test("only the distillery is required", () => {
     abv: null,
     bottler: null,
     catalogId: null,
+  });
+});
+
+test("an unedited entry keeps every field of its identity", () => {
+  const identity = createIdentity({
+    expression: "1998 15 Year Old Local Barley",
+    vintage: 1998,
+    bottler: "Cadenhead's",
+    bottling: "Batch 4",
+    volumeMl: 1000,
+    catalogId: null,
+  });
+
+  expect(parseManualEntry(createManualEntry(identity)).match).toEqual({
+    ...identity,
+    confidence: 1,
   });
 });
 
@@ -34,6 +52,9 @@ test.each([
   ["abv", "100"],
   ["vintage", "98"],
   ["vintage", "2999"],
+  ["volumeMl", "0.7"],
+  ["volumeMl", "0"],
+  ["volumeMl", "20001"],
 ])("%s of %j is invalid", (field, text) => {
   expect(parseFields({ [field]: text })).toEqual({ match: null, invalidFields: [field] });
 });
