@@ -1,4 +1,5 @@
 import {
+  findBrokenWords,
   findControlsWithoutRole,
   findHorizontalOverflow,
   findLowContrastText,
@@ -44,6 +45,8 @@ const SCREENS = {
   },
   Paywall: { path: "/paywall" },
   Settings: { path: "/settings" },
+  Currency: { path: "/settings/currency" },
+  About: { path: "/settings/about" },
   "Back up and restore": { path: "/settings/backup" },
 };
 
@@ -75,7 +78,8 @@ for (const [name, screen] of Object.entries(SCREENS)) {
     test(`${name} fits the width in German at 200% font size`, async ({ app, page }) => {
       await openScreen(app, page, screen, LARGE_FONT_SCENARIOS);
 
-      expect(await findHorizontalOverflow(page)).toEqual([]);
+      expect.soft(await findHorizontalOverflow(page), "horizontal overflow").toEqual([]);
+      expect.soft(await findBrokenWords(page), "words split across lines").toEqual([]);
     });
   });
 }

@@ -79,3 +79,22 @@ export function findHorizontalOverflow(page) {
       .map(({ ariaLabel, textContent }) => ariaLabel ?? textContent),
   );
 }
+
+/** Returns the words that are wider than their container, and so wrap between two letters. */
+export function findBrokenWords(page) {
+  return page.locator("[dir=auto]:visible").evaluateAll((elements) =>
+    elements
+      .flatMap((element) => Array.from(element.childNodes))
+      .filter((node) => node.nodeType === Node.TEXT_NODE)
+      .flatMap((node) =>
+        Array.from(node.textContent.matchAll(/\p{L}+/gu))
+          .filter(({ 0: word, index }) => {
+            const range = new Range();
+            range.setStart(node, index);
+            range.setEnd(node, index + word.length);
+            return new Set(Array.from(range.getClientRects(), ({ top }) => top)).size > 1;
+          })
+          .map(([word]) => word),
+      ),
+  );
+}

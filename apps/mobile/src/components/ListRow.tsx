@@ -45,13 +45,14 @@ export function ListRow({
       {trailing}
     </>
   );
+  const rowStyle = [styles.row, isNarrow && styles.narrowRow];
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Touchable
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.row, isDisabled && styles.disabled]}
+      style={[rowStyle, isDisabled && styles.disabled]}
     >
       {content}
     </Touchable>
@@ -60,6 +61,7 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 52, flexDirection: "row", alignItems: "center", gap: 12, paddingVertical: 8 },
+  narrowRow: { gap: 2 },
   titles: { flex: 1 },
   value: { maxWidth: "45%" },
   disabled: { opacity: 0.38 },

@@ -8,6 +8,9 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { useIsNarrow } from "@/hooks/use-is-narrow";
 
+// At a larger scale, the longest word of a currency name exceeds a row in a 320-point window.
+const MAX_TITLE_FONT_SCALE = 1.75;
+
 type Option<Value> = {
   value: Value;
   title: string;
@@ -52,7 +55,11 @@ export function OptionList<Value extends string>({
                   color={isSelected ? "primary" : "outline"}
                 />
                 <View style={[styles.texts, !isNarrow && styles.inline]}>
-                  <Text variant={isSelected ? "strong" : "body"} style={!isNarrow && styles.texts}>
+                  <Text
+                    variant={isSelected ? "strong" : "body"}
+                    maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                    style={!isNarrow && styles.texts}
+                  >
                     {option.title}
                   </Text>
                   {option.detail ? <Text variant="secondary">{option.detail}</Text> : null}
