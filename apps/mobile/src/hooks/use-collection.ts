@@ -2,6 +2,8 @@ import { useMemo } from "react";
 
 import type { BottleRecord, CollectionValuePoint } from "@/lib/collection/bottle";
 import { type CollectionTotal, computeCollectionTotal } from "@/lib/collection/collection-total";
+import { createValuePoint, replaceValuePoint } from "@/lib/collection/value-point";
+import { isCollectionComplete } from "@/stores/collection-store";
 
 import { useServices } from "./use-services";
 import { useAppStore } from "./use-stores";
@@ -26,9 +28,20 @@ export function useCollectionTotal(): CollectionTotal {
   );
 }
 
-/** Oldest first. Each point is in the currency that it was recorded in. */
+/**
+ * Oldest first, each in the currency that it was recorded in. Points are stored only at launch and
+ * after a refresh, so today's is replaced by the current total unless that is incomplete.
+ */
 export function useValuePoints(): CollectionValuePoint[] {
-  return useAppStore("valuePoints", (state) => state.points);
+  const points = useAppStore("valuePoints", (state) => state.points);
+  const records = useBottleRecords();
+  const isComplete = useAppStore("collection", isCollectionComplete);
+  const currency = useAppStore("settings", (state) => state.currency);
+  const unitsPerEuro = useAppStore("exchangeRates", (state) => state.unitsPerEuro);
+  return useMemo(() => {
+    const point = isComplete && createValuePoint(records, currency, unitsPerEuro, new Date());
+    return point ? replaceValuePoint(points, point) : points;
+  }, [points, records, isComplete, currency, unitsPerEuro]);
 }
 
 export function usePhotoUri(photoPath: string | null): string | null {

@@ -47,6 +47,11 @@ type CollectionState = {
   undoDeletion: (id: string) => void;
 };
 
+/** True when every stored bottle has loaded, so that a total of `records` omits none. */
+export function isCollectionComplete({ status, unreadableCount }: CollectionState): boolean {
+  return status === "loaded" && unreadableCount === 0;
+}
+
 export function createCollectionStore(
   services: Pick<Services, "storage" | "photoStore">,
   createId: () => string,

@@ -6,6 +6,7 @@ import { createValuePoint } from "@/lib/collection/value-point";
 import { createRecordTable } from "@/services/record-table";
 import type { Services } from "@/services/services";
 
+import { isCollectionComplete } from "./collection-store";
 import type { SourceStores } from "./source-stores";
 
 type ValuePointState = {
@@ -38,8 +39,8 @@ export function createValuePointStore(
       load: async () => publishPoints((await table.readAll()).values),
 
       recordValuePoint: async () => {
-        const { status, unreadableCount, records } = collection.getState();
-        if (status !== "loaded" || unreadableCount > 0) return;
+        if (!isCollectionComplete(collection.getState())) return;
+        const { records } = collection.getState();
         // The chart starts with the first bottle, not at 0 on the day of installation.
         if (records.length === 0 && get().points.length === 0) return;
 

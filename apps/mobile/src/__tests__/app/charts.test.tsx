@@ -7,8 +7,10 @@ import {
   createCollectionEntries,
   createCollectionServices,
   createRecord,
+  getBottleKey,
   UNPRICED,
 } from "../helpers/collection-fixtures";
+import { pressButton } from "../helpers/interactions";
 import { createProUserServices } from "../helpers/pro-services";
 import { renderApp } from "../helpers/render-app";
 import { createFakeConnectivity } from "../helpers/test-services";
@@ -168,6 +170,28 @@ describe("collection value", () => {
     ).toBeOnTheScreen();
   });
 
+  test("today's point follows the total after a deletion", async () => {
+    await openCollectionValue([createPoint(1, 70000), createPoint(0, 74000)]);
+
+    await pressButton(/Macallan/);
+    await pressButton("Delete bottle");
+    await pressButton("Delete");
+
+    expect(await screen.findByLabelText(/starts at £700 and ends at £440/)).toBeOnTheScreen();
+  });
+
+  test("today's point keeps its recorded total while a bottle is unreadable", async () => {
+    const valuePoints = [createPoint(1, 70000), createPoint(0, 74000)];
+    const storage = createMemoryStorage({
+      ...createCollectionEntries(RECORDS, { valuePoints }),
+      [getBottleKey("single")]: "{",
+    });
+
+    await openCollectionValue(valuePoints, { storage });
+
+    expect(await screen.findByLabelText(/starts at £700 and ends at £740/)).toBeOnTheScreen();
+  });
+
   test("fewer than 2 points show a hint instead of a chart", async () => {
     await openCollectionValue([createPoint(0, 74000)]);
 
@@ -176,7 +200,7 @@ describe("collection value", () => {
   });
 
   test("a series of zeros is drawn", async () => {
-    await openCollectionValue([createPoint(1, 0), createPoint(0, 0)]);
+    await openCollectionValue([createPoint(2, 0), createPoint(1, 0)]);
 
     await layOutChart();
 

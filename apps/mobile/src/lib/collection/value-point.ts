@@ -15,3 +15,11 @@ export function createValuePoint(
   if (lines.some(({ record, unitValue }) => !unitValue && getSnapshotValue(record))) return null;
   return { date: formatLocalDate(now), total: total.amount, currency };
 }
+
+/** Replaces the element of `points` that has the date of `point`, and adds none. */
+export function replaceValuePoint(
+  points: CollectionValuePoint[],
+  point: CollectionValuePoint,
+): CollectionValuePoint[] {
+  return points.map((recorded) => (recorded.date === point.date ? point : recorded));
+}
