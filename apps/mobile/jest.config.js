@@ -20,6 +20,8 @@ module.exports = {
   testMatch: ["<rootDir>/src/__tests__/**/*.test.{ts,tsx}"],
   setupFilesAfterEnv: ["<rootDir>/src/__tests__/helpers/setup.ts"],
   transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join("|")}))`],
-  // The first test of a file also transforms the routes when the cache is cold.
+  // React Native loads its components on first use, so a test can include their transformation.
   testTimeout: 120_000,
+  // A worker's heap otherwise passes 1 GB, and freeing it outlasts Jest's 500 ms exit timeout.
+  workerIdleMemoryLimit: "512MB",
 };
