@@ -2,25 +2,39 @@
 
 import math
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from catalog.attributes.age import NUMBER_WORDS
 from catalog.models import STANDARD_VOLUME_ML
 from identification.matching.index.entry import BrandEntry, Entry
 from identification.matching.label.display import format_words
 from identification.matching.label.label import Label
+from identification.matching.label.layout import is_adjacent
 from identification.matching.label.lines import Line, Word
-from identification.matching.label.numbers import Number, compute_age_from_dates
-from identification.matching.vocabulary import BOILERPLATE_WORDS, CASK_TYPE_WORDS, KNOWN_WORDS
+from identification.matching.label.numbers import Number, compute_ages_from_dates
+from identification.matching.label.spelling import MIN_CORRECTION_QUALITY
+from identification.matching.vocabulary import (
+    BOILERPLATE_WORDS,
+    CASK_TYPE_WORDS,
+    FREQUENT_WORDS,
+    HEADING_WORDS,
+    KNOWN_WORDS,
+)
 from identification.matching.words import is_number, split_name
 
 CLEAR_BRAND_STRENGTH = 0.65
 MIN_NUMBER_STRENGTH = 0.3
+MAX_AGE_COUNT = 2
 MIN_UNKNOWN_WORD_CONFIDENCE = 0.95
+MAX_UNKNOWN_WORD_ODDITY = 0.6
 MIN_LINE_SALIENCE = 0.2
 MIN_ADDITIONAL_SALIENCE = 0.55
 # Further lines join the expression if they reach this share of the first line's salience.
 MIN_SALIENCE_SHARE = 0.45
+# A line that continues a selected one, in lettering of similar height, needs less salience.
+CONTINUATION_FACTOR = 0.5
+MIN_TITLE_HEIGHT_RATIO = 0.7
+MAX_SHORT_NAME_WORD_COUNT = 3
 MAX_EXPRESSION_LINE_COUNT = 3
 MAX_EXPRESSION_WORD_COUNT = 7
 
@@ -36,39 +50,61 @@ class AsRead:
     """The rest of the expression."""
 
 
-def read_bottling(
+def read_bottlings(
     label: Label, brand: BrandEntry, listed_expression: str = "", brand_words: tuple[Word, ...] = ()
-) -> AsRead:
-    """`listed_expression` is a catalog expression that the label shows, as a miniature's does."""
+) -> list[AsRead]:
+    """Return one reading for each age that the label may state.
+
+    `listed_expression` is a catalog expression that the label shows, as a miniature's does.
+    """
     facts = label.facts
     named_words = find_brand_words(label, brand).union(brand_words)
     bottler = label.find_independent_bottler(brand, named_words)
     if bottler and not bottler.is_firm:
         bottler = None
     known_name = (bottler and bottler.series) or listed_expression
+    named_words |= _find_cask_words(label)
     named_words |= _find_name_words(label, (known_name, *(bottler.spellings if bottler else ())))
     # Where these already identify the bottle, small print adds only noise to its name.
     min_salience = MIN_ADDITIONAL_SALIENCE if bottler or known_name else MIN_LINE_SALIENCE
     expression_words = _select_expression_words(label, named_words, min_salience)
+    vintages = _select_numbers(facts.vintages, brand)
     entry = Entry(
         brand=brand,
-        expression=f"{known_name} {format_words(expression_words)}".strip(),
+        expression=_add_grain(label, brand, f"{known_name} {format_words(expression_words)}"),
         bottler=bottler.name if bottler else "",
         edition=_read_release(label),
         cask=_read_cask(label),
-        age_years=_select_number(facts.ages, brand) or compute_age_from_dates(facts.attributes),
         # The Society's code names its bottling, whose label gives the date only as small print.
-        vintage=None if facts.attributes.smws_code else _select_number(facts.vintages, brand),
+        vintage=None if facts.attributes.smws_code else next(iter(vintages), None),
         abv=facts.abv,
         volume_ml=facts.volume_ml or STANDARD_VOLUME_ML,
     )
-    return AsRead(entry, brand_words, known_name, expression_words)
+    return [
+        AsRead(replace(entry, age_years=age_years), brand_words, known_name, expression_words)
+        for age_years in _list_possible_ages(label, brand)
+    ]
 
 
-def read_unlisted_brand(label: Label) -> AsRead | None:
+def _add_grain(label: Label, brand: BrandEntry, expression: str) -> str:
+    """A rye's label often says so only in its line of category, which is no part of a name."""
+    is_named = "rye" in split_name(f"{brand.name} {expression}")
+    return (f"{expression} Rye" if label.is_rye and not is_named else expression).strip()
+
+
+def _list_possible_ages(label: Label, brand: BrandEntry) -> list[int | None]:
+    facts = label.facts
+    ages: list[int | None] = [*_select_numbers(facts.ages, brand)[:MAX_AGE_COUNT]]
+    if any(age.is_firm for age in facts.ages):
+        return ages or [None]
+    ages += compute_ages_from_dates(facts.attributes)
+    return list(dict.fromkeys([*ages, None]))
+
+
+def read_unlisted_brand(label: Label) -> list[AsRead]:
     """Take the most prominent name on the label as a brand that the catalog lacks."""
     if label.brands and label.brands[0].strength >= CLEAR_BRAND_STRENGTH:
-        return None
+        return []
     bottler_words = set(label.bottler.evidence.words) if label.bottler else set()
     lines = [
         line
@@ -76,14 +112,13 @@ def read_unlisted_brand(label: Label) -> AsRead | None:
         if any(word.text not in KNOWN_WORDS for word in line.words)
     ]
     if not lines:
-        return None
+        return []
     words = _trim_line(max(lines, key=lambda line: line.prominence), bottler_words)
     for reading in label.brands:
         if reading.evidence.quality > 0.6 and find_brand_words(label, reading.brand) >= {*words}:
-            return None
-    return (
-        read_bottling(label, BrandEntry(format_words(words)), brand_words=words) if words else None
-    )
+            return []
+    brand = BrandEntry(format_words(words))
+    return read_bottlings(label, brand, brand_words=words) if words else []
 
 
 def find_brand_words(label: Label, brand: BrandEntry) -> set[Word]:
@@ -97,16 +132,25 @@ def _find_name_words(label: Label, names: Sequence[str]) -> set[Word]:
     return fragments.union(*map(label.text.find_occurrences, names))
 
 
-def _select_number(numbers: list[Number], brand: BrandEntry) -> int | None:
+def _find_cask_words(label: Label) -> set[Word]:
+    """Return the words of "Single Cask" and "Cask No. 312", which the edition gives."""
+    number = label.facts.attributes.cask_number
+    numbered_words = {
+        word
+        for line in label.text.lines
+        if any(word.text == number for word in line.words)
+        for word in line.words
+    }
+    return numbered_words.union(label.text.find_reading("singlecask").words)
+
+
+def _select_numbers(numbers: list[Number], brand: BrandEntry) -> list[int]:
     brand_words = split_name(brand.name)
-    return next(
-        (
-            number.value
-            for number in numbers
-            if number.strength >= MIN_NUMBER_STRENGTH and str(number.value) not in brand_words
-        ),
-        None,
-    )
+    return [
+        number.value
+        for number in numbers
+        if number.strength >= MIN_NUMBER_STRENGTH and str(number.value) not in brand_words
+    ]
 
 
 def _select_expression_words(
@@ -121,12 +165,13 @@ def _select_expression_words(
     min_salience = max(min_salience, MIN_SALIENCE_SHARE * max(saliences.values(), default=0))
     selected: dict[Line, tuple[Word, ...]] = {}
     for line in sorted(saliences, key=lambda line: -saliences[line]):
-        garbled_words = {word for word in line.words if _is_garbled(word)}
-        words = _trim_line(line, named_words | garbled_words)
+        garbled_words = {word for word in line.words if _is_garbled(label, word)}
+        words = _select_name_words(label, line, named_words | garbled_words)
         previous_texts = [word.text for words in selected.values() for word in words]
         is_repeated = any(word.text in "".join(previous_texts) for word in words[:1])
+        is_continuation = any(_is_same_title(line, other) for other in selected)
         if (
-            saliences[line] >= min_salience
+            saliences[line] >= min_salience * (CONTINUATION_FACTOR if is_continuation else 1)
             and not is_repeated
             and len(selected) < MAX_EXPRESSION_LINE_COUNT
             and len(previous_texts) + len(words) <= MAX_EXPRESSION_WORD_COUNT
@@ -135,18 +180,33 @@ def _select_expression_words(
     return tuple(word for line in label.text.lines for word in selected.get(line, ()))
 
 
-def _is_garbled(word: Word) -> bool:
-    is_unknown = not word.quality and not is_number(word.text)
-    return is_unknown and word.line.box.confidence < MIN_UNKNOWN_WORD_CONFIDENCE
+def _is_same_title(line: Line, other: Line) -> bool:
+    heights = (line.box.height, other.box.height)
+    return is_adjacent(line.box, other.box) and min(heights) >= MIN_TITLE_HEIGHT_RATIO * max(
+        heights
+    )
+
+
+def _is_garbled(label: Label, word: Word) -> bool:
+    if word.quality >= MIN_CORRECTION_QUALITY or is_number(word.text):
+        return False
+    is_odd = label.text.lexicon.rate_oddity(word.text) > MAX_UNKNOWN_WORD_ODDITY
+    return is_odd or word.line.box.confidence < MIN_UNKNOWN_WORD_CONFIDENCE
 
 
 def _rate_lines(label: Label, named_words: set[Word]) -> dict[Line, float]:
     """Return each line's salience, to which a long line's many words add little."""
     saliences: dict[Line, float] = {}
     for word, salience in label.saliences.items():
-        if word not in named_words:
+        if word not in named_words and not _is_heading(word.line):
             saliences[word.line] = math.hypot(saliences.get(word.line, 0), salience)
     return saliences
+
+
+def _is_heading(line: Line) -> bool:
+    return ":" in line.text or HEADING_WORDS.issuperset(
+        word.text for word in line.words if not is_number(word.text)
+    )
 
 
 def _read_release(label: Label) -> str:
@@ -164,6 +224,20 @@ def _read_cask(label: Label) -> str:
         if 1 < len(words) <= 5 and texts & CASK_TYPE_WORDS and all(w.quality == 1 for w in words):
             return format_words(words)
     return ""
+
+
+def _select_name_words(label: Label, line: Line, named_words: set[Word]) -> tuple[Word, ...]:
+    """Keep the boilerplate of a short name, such as "Full Proof" or "Distiller's Select"."""
+    words = tuple(word for word in line.words if word not in named_words)
+    texts = [word.text for word in words]
+    is_short_name = (
+        len(line.words) == len(words) <= MAX_SHORT_NAME_WORD_COUNT
+        and all(text.isascii() and text.isalpha() and len(text) > 1 for text in texts)
+        and FREQUENT_WORDS.isdisjoint(texts)
+    )
+    if is_short_name or label.text.lexicon.is_shared_expression(texts):
+        return words
+    return _trim_line(line, named_words)
 
 
 def _trim_line(line: Line, named_words: set[Word]) -> tuple[Word, ...]:

@@ -28,14 +28,13 @@ RELEASE_TERMS = (
 def complete_entry(label: Label, entry: Entry) -> Entry:
     """Add what the label states and the catalog leaves open: batches differ in these details."""
     age_years = entry.age_years
-    if entry.vintage and not age_years:
+    if entry.is_listed and entry.vintage and not age_years:
         age_years = next((a.value for a in label.facts.ages if a.strength >= LIKELY_STRENGTH), None)
-    return replace(
-        entry,
-        age_years=age_years,
-        edition=entry.edition or _read_edition(label) or _find_release_terms(label, entry),
-        abv=entry.abv or label.facts.abv,
-    )
+    edition = entry.edition
+    # Otherwise the text may belong to a sibling: "Double Cask" is no edition of Sherry Oak.
+    if not (entry.is_listed and entry.expression) or _is_expression_read(label, entry):
+        edition = edition or _read_edition(label) or _find_release_terms(label, entry)
+    return replace(entry, age_years=age_years, edition=edition, abv=entry.abv or label.facts.abv)
 
 
 def _read_edition(label: Label) -> str:
@@ -50,10 +49,7 @@ def _read_edition(label: Label) -> str:
 
 def _find_release_terms(label: Label, entry: Entry) -> str:
     """Return the first two of RELEASE_TERMS that the label adds to the entry's name."""
-    if entry.catalog_id and entry.expression and not _is_expression_read(label, entry):
-        # The terms may be the name of a sibling: "Double Cask" is no edition of Sherry Oak.
-        return ""
-    name_words = set(split_name(f"{entry.brand.name} {entry.expression}"))
+    name_words = set(split_name(f"{entry.brand.name} {entry.expression} {entry.subtitle}"))
     terms = [
         term
         for term in RELEASE_TERMS
@@ -70,13 +66,14 @@ def _is_expression_read(label: Label, entry: Entry) -> bool:
 def collect_details(label: Label, entry: Entry) -> tuple[str, ...]:
     """Return what the label shows of `entry`, in the catalog's spelling rather than the OCR's."""
     facts = label.facts
-    is_as_read = entry.catalog_id is None and not entry.prior
+    is_as_read = not entry.is_listed
     age = next((age for age in facts.ages if age.value == entry.age_years), None)
+    expression = read_expression(label, entry)
     details = []
     if is_as_read or label.get_brand_reading(entry.brand.name):
         details.append(entry.brand.name.upper())
-    if is_as_read or _is_expression_read(label, entry):
-        details.append(read_expression(label, entry).name.upper())
+    if is_as_read or expression.evidence.quality >= MIN_DETAIL_QUALITY:
+        details.append(expression.name.upper())
     if age:
         details.append(f"AGED {age.value} YEARS" if age.is_stated else str(age.value))
     if entry.vintage and label.text.find_reading(str(entry.vintage)).quality:

@@ -6,27 +6,26 @@ from dataclasses import dataclass, replace
 from identification.matching.as_read import (
     AsRead,
     find_brand_words,
-    read_bottling,
+    read_bottlings,
     read_unlisted_brand,
 )
 from identification.matching.details import complete_entry
 from identification.matching.features import expression, numbers, release
 from identification.matching.features.brand import compare_brand
-from identification.matching.features.candidate import Candidate, Features, create_candidate
+from identification.matching.features.candidate import Candidate, create_candidate
 from identification.matching.features.reading import rate_reading
 from identification.matching.features.siblings import compare_siblings, is_core_bottling
-from identification.matching.index.catalog_index import CatalogIndex
 from identification.matching.index.entry import Entry
 from identification.matching.label.label import Label
 from identification.matching.label.label_text import SCATTERED_NAME_FACTOR
 from identification.matching.label.lines import Word
 from identification.matching.label.names import BrandReading
-from identification.matching.retrieval import retrieve_entries
-from identification.matching.vocabulary import BOILERPLATE_WORDS
-from identification.matching.words import split_name
+from identification.matching.log_linear import Features
+from identification.matching.words import is_distinctive_name, split_name
 
 COMPARISONS = (
     expression.compare_expression,
+    expression.compare_subtitle,
     expression.compare_grain,
     expression.compare_flavoring,
     expression.rate_unexplained_text,
@@ -55,14 +54,13 @@ class Hypothesis:
     features: Features
 
 
-def create_hypotheses(label: Label, index: CatalogIndex) -> list[Hypothesis]:
+def create_hypotheses(label: Label, entries: list[Entry]) -> list[Hypothesis]:
     """Return the hypotheses. The first is that the photo shows no whisky that we can name."""
-    entries = retrieve_entries(label, index)
     hypotheses = [Hypothesis(None, {"unknown": 1, "no_whisky_word": 1 - label.whisky_strength})]
     hypotheses += _create_catalog_hypotheses(label, entries)
     for reading in _select_distinct_brands(label):
         hypotheses += _create_unlisted_hypotheses(label, reading, entries)
-    if label.whisky_strength and (as_read := read_unlisted_brand(label)):
+    for as_read in read_unlisted_brand(label) if label.whisky_strength else ():
         hypotheses.append(Hypothesis(as_read.entry, rate_reading(label, as_read)))
     return hypotheses
 
@@ -113,13 +111,14 @@ def _create_unlisted_hypotheses(
         None, features | {"unknown_bottling": 1, "sparse_text": 1 - label.completeness}
     )
     siblings = [entry for entry in entries if entry.brand is brand]
-    as_read = read_bottling(label, brand, _find_listed_expression(label, siblings))
-    listings = [entry for entry in siblings if _is_listed_as(as_read, entry)]
-    is_listed = listings and not (label.has_cask_details and any(map(is_core_bottling, listings)))
-    if reading.evidence.quality >= MIN_AS_READ_BRAND_QUALITY and not is_listed:
-        yield Hypothesis(
-            complete_entry(label, as_read.entry), features | rate_reading(label, as_read)
-        )
+    if reading.evidence.quality < MIN_AS_READ_BRAND_QUALITY:
+        return
+    for as_read in read_bottlings(label, brand, _find_listed_expression(label, siblings)):
+        listings = [entry for entry in siblings if _is_listed_as(as_read, entry)]
+        if not listings or (label.has_cask_details and any(map(is_core_bottling, listings))):
+            yield Hypothesis(
+                complete_entry(label, as_read.entry), features | rate_reading(label, as_read)
+            )
 
 
 def _find_listed_expression(label: Label, entries: list[Entry]) -> str:
@@ -128,7 +127,7 @@ def _find_listed_expression(label: Label, entries: list[Entry]) -> str:
         entry.expression
         for entry in entries
         if label.text.find_name(entry.expression).quality > SCATTERED_NAME_FACTOR
-        and not BOILERPLATE_WORDS.issuperset(split_name(entry.expression))
+        and is_distinctive_name(entry.expression)
     ]
     return max(expressions, key=len, default="")
 
@@ -144,7 +143,8 @@ def _select_distinct_brands(label: Label) -> list[BrandReading]:
     claimed_words: set[Word] = set()
     for reading in label.brands:
         is_close = reading.strength >= MIN_RIVAL_STRENGTH_SHARE * label.brands[0].strength
-        if is_close and claimed_words.isdisjoint(reading.evidence.words):
+        is_parent = any(other.brand.parent_name == reading.brand.name for other in brands)
+        if is_close and not is_parent and claimed_words.isdisjoint(reading.evidence.words):
             brands.append(reading)
         claimed_words.update(reading.evidence.words)
     return brands[:MAX_AS_READ_BRAND_COUNT]
@@ -157,7 +157,9 @@ def _is_listed_as(as_read: AsRead, entry: Entry) -> bool:
         return False
     if not (read.age_years or read.vintage or read.bottler or read.expression):
         return True
-    entry_letters = "".join(split_name(" ".join((entry.expression, *entry.aliases, entry.edition))))
+    entry_letters = "".join(
+        split_name(" ".join((entry.expression, *entry.aliases, entry.subtitle, entry.edition)))
+    )
     return (
         (read.age_years, read.vintage, read.bottler)
         == (entry.age_years, entry.vintage, entry.bottler)

@@ -21,7 +21,13 @@ OTHER_DRINK_WORDS = _split_words(
     chianti hops agricole anejado licor appellation bouteille domaine vignoble vigneron cru
     denominazione denominacion imbottigliato vineyard vineyards winery brewery brewing brewed beers
     bier biere birra cerveza pilsner pilsener cocktails highballs agave anejo reposado botanicals
-    juniper vsop liqueurs liquore aperitivo amaro
+    juniper vsop liqueurs liquore aperitivo amaro gewurztraminer carmenere vendanges recoltant
+    proprietaire geographique protegee sulfites sulphites crianza prosecco cremant spumante
+    weingut trocken qualitatswein weinbrand brasserie brauerei brouwerij cerveceria weissbier
+    hefeweizen junmai daiginjo sugarcane molasses sambuca limoncello pastis hennessy martell
+    courvoisier bacardi smirnoff tanqueray beefeater hendricks jagermeister cointreau kahlua campari
+    aperol heineken budweiser carlsberg cuervo 純米 吟醸 清酒 日本酒 焼酎
+    泡盛 梅酒 葡萄酒 啤酒 高粱酒 소주 맥주
     """
 )
 
@@ -43,7 +49,8 @@ BOILERPLATE_WORDS = (
         selected bottle bottles number date type filled age yrs guaranteed genuine quality finest
         premium smooth rich unique character appointment majesty queen sons inc www com government
         warning drink responsibly awards award winner medal sour mash ultimate perfected exclusively
-        carefully traditional notes nose palate taste prodotto imbottigliato importato distillato
+        unfiltered uncut artificial caramel carefully traditional notes nose palate taste
+        prodotto imbottigliato importato distillato
         scozia licenza gradi idrati outturn january february march april may june july august
         september october november december
         """
@@ -64,6 +71,12 @@ DESCRIPTIVE_WORDS = frozenset(NUMBER_WORDS) | _split_words(
 # A line with one of these describes the cask.
 CASK_TYPE_WORDS = _split_words("butt butts hogshead hogsheads puncheon barrique refill fill")
 
+# A line that starts with one of these is a statement about the whisky, not its name.
+STATEMENT_OPENERS = _split_words(
+    "bottled distilled imported produced product selected matured finished presented by from with"
+)
+COMPANY_WORDS = _split_words("distilleries ltd lto co company inc son sons importato imbottigliato")
+
 # A catalog name may carry these although its label does not.
 OPTIONAL_WORDS = _split_words("label edition release collection series finish cask casks selection")
 
@@ -83,6 +96,7 @@ STOCK_PHRASES = (
     "non chill filtered",
     "natural colour",
     "triple distilled",
+    "single pot still",
     "years old",
 )
 # A fragment of one of these, such as "NGLE" or "SCO", is the cut-off word and not a name.
@@ -102,6 +116,9 @@ _DRINK_NAMES = _split_words(
 KNOWN_WORDS = BOILERPLATE_WORDS.union(
     CASK_TYPE_WORDS, DESCRIPTIVE_WORDS, OPTIONAL_WORDS, OTHER_DRINK_WORDS, _DRINK_NAMES
 )
+
+# Alone on a line, one of these heads a detail of the bottle and is no name.
+HEADING_WORDS = _split_words("vintage edition release batch strength cask casks label series")
 
 # The official bottlings of these brands name their owner, which is also an independent bottler.
 BRANDS_BY_OWNER = {

@@ -4,8 +4,10 @@ import re
 from functools import lru_cache
 
 from catalog.text import clean_text, find_tokens, fold_text
+from identification.matching.vocabulary import BOILERPLATE_WORDS
 
 _NUMBER_OR_LETTERS_PATTERN = re.compile(r"\d+(?:\.\d+)*|[^\d.]+")
+_FOUNDING_YEAR_PATTERN = re.compile(r"1[5-8]\d\d")
 _ARTICLES = ("the",)
 
 
@@ -27,6 +29,14 @@ def split_name(name: str) -> tuple[str, ...]:
     """Return the words of a name without its leading article: "The Lot40" is lot, 40."""
     words = tuple(word for word, _, _ in find_words(fold_text(clean_text(name))))
     return words[1:] if len(words) > 1 and words[0] in _ARTICLES else words
+
+
+def is_distinctive_name(name: str) -> bool:
+    """Return False for "Single Malt" or "1608", which a brand's other labels also print."""
+    return any(
+        word not in BOILERPLATE_WORDS and not _FOUNDING_YEAR_PATTERN.fullmatch(word)
+        for word in split_name(name)
+    )
 
 
 def is_number(word: str) -> bool:

@@ -1,11 +1,17 @@
-from identification.matching.features.candidate import Features
 from identification.matching.index.entry import BrandEntry
 from identification.matching.label.label import Label
 from identification.matching.label.lines import Word
+from identification.matching.log_linear import Features
 
 
 def compare_brand(label: Label, brand: BrandEntry, brand_words: set[Word]) -> Features:
-    features = {"parent_brand_read": label.text.find_name(brand.parent_name).quality}
+    phrase_qualities = [label.text.find_name(phrase).quality for phrase in brand.phrases]
+    features = {
+        "parent_brand_read": label.text.find_name(brand.parent_name).quality,
+        "brand_phrase_read": max(phrase_qualities, default=0) ** 2,
+        "country_conflict": _rate_conflict(label.countries, brand.country),
+        "region_conflict": _rate_conflict(label.regions, brand.region),
+    }
     reading = label.get_brand_reading(brand.name)
     if reading is None:
         return features | {"brand_unread": 1}
@@ -28,3 +34,7 @@ def compare_brand(label: Label, brand: BrandEntry, brand_words: set[Word]) -> Fe
         # A doubtful brand beside a large other name is probably a misreading.
         "larger_name": (1 - quality) * max(other_name_sizes, default=0),
     }
+
+
+def _rate_conflict(stated_origins: dict[str, float], origin: str) -> float:
+    return 0 if not origin or origin in stated_origins else max(stated_origins.values(), default=0)

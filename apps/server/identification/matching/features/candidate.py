@@ -7,8 +7,7 @@ from identification.matching.label.readings import NO_EVIDENCE, Evidence
 from identification.matching.vocabulary import KNOWN_WORDS
 from identification.matching.words import split_name
 
-Features = dict[str, float]
-
+MIN_SUBTITLE_QUALITY = 0.7
 OPTIONAL_SUFFIXES = ("Label", "Edition", "Release", "Collection", "Series")
 
 
@@ -33,7 +32,14 @@ class Candidate:
 
 
 def create_candidate(label: Label, entry: Entry, brand_words: set[Word]) -> Candidate:
-    names = (entry.expression, *entry.aliases, entry.edition, entry.bottler, entry.cask)
+    names = (
+        entry.expression,
+        *entry.aliases,
+        *_find_subtitle_parts(label, entry),
+        entry.edition,
+        entry.bottler,
+        entry.cask,
+    )
     explained_words = brand_words.union(*map(label.text.find_occurrences, filter(None, names)))
     if label.bottler and label.bottler.name == entry.bottler:
         explained_words.update(label.bottler.evidence.words)
@@ -41,6 +47,15 @@ def create_candidate(label: Label, entry: Entry, brand_words: set[Word]) -> Cand
     if brand_words.issuperset(expression.evidence.words):
         expression = ExpressionReading()
     return Candidate(label, entry, expression, explained_words)
+
+
+def _find_subtitle_parts(label: Label, entry: Entry) -> list[str]:
+    """A subtitle's words are mostly common ones, so they only count together."""
+    return [
+        part
+        for part in entry.subtitle.split(",")
+        if label.text.find_name(part).quality >= MIN_SUBTITLE_QUALITY
+    ]
 
 
 def read_expression(label: Label, entry: Entry) -> ExpressionReading:

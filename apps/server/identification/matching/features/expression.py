@@ -1,6 +1,8 @@
-from identification.matching.features.candidate import Candidate, Features
+from identification.matching.features.candidate import Candidate
+from identification.matching.index.lexicon import MIN_NAME_WEIGHT
 from identification.matching.label.label_text import SCATTERED_NAME_FACTOR
 from identification.matching.label.names import DISTINCTIVE_LETTER_COUNT
+from identification.matching.log_linear import Features
 from identification.matching.words import split_name
 
 MAX_EXPRESSION_WEIGHT = 1.5
@@ -31,20 +33,41 @@ def compare_expression(candidate: Candidate) -> Features:
     return features
 
 
+def compare_subtitle(candidate: Candidate) -> Features:
+    qualities = [
+        candidate.label.text.find_name(part).quality for part in candidate.entry.subtitle.split(",")
+    ]
+    return {"subtitle_read": max(qualities) ** 2}
+
+
 def rate_unexplained_text(candidate: Candidate) -> Features:
     """Rate the name-like words that the entry does not account for."""
-    saliences = {
-        word.text: salience
+    unexplained = {
+        word: salience
         for word, salience in candidate.label.saliences.items()
         if word not in candidate.explained_words
     }
+    saliences = {
+        word.text: unexplained[word] for word in sorted(unexplained, key=unexplained.__getitem__)
+    }
     total = sum(salience**2 for salience in saliences.values())
     largest = max(saliences.values(), default=0)
+    get_weight = candidate.label.text.lexicon.get_weight
+    own_weight = min(sum(map(get_weight, candidate.expression.words)) / MIN_NAME_WEIGHT, 1)
+    expression_lines = {word.line for word in candidate.expression.evidence.words}
     return {
+        "unexplained_rare_name": max(
+            (salience * get_weight(text) for text, salience in saliences.items()), default=0
+        ),
+        # "The Smoky Twelve" is not "The Twelve".
+        "expression_extended": max(
+            (salience for word, salience in unexplained.items() if word.line in expression_lines),
+            default=0,
+        ),
         "unexplained_text": min(total, MAX_UNEXPLAINED_SALIENCE),
         "unexplained_name": largest,
         # Beside the entry's expression a further name is a slogan; without it, another bottling.
-        "other_expression": largest**2 * (1 - candidate.expression.evidence.quality),
+        "other_expression": largest**2 * (1 - own_weight * candidate.expression.evidence.quality),
     }
 
 
@@ -52,8 +75,10 @@ def compare_grain(candidate: Candidate) -> Features:
     """Tell a brand's rye from its bourbon, whose name often omits the grain."""
     text, entry = candidate.label.text, candidate.entry
     rye, bourbon = text.find_reading("rye").quality, text.find_reading("bourbon").quality
-    is_rye = "rye" in split_name(f"{entry.brand.name} {entry.expression}")
-    own_grain, other_grain = (rye, bourbon) if is_rye else (bourbon, rye)
+    names = split_name(f"{entry.brand.name} {entry.expression} {entry.subtitle}")
+    if candidate.label.is_rye and "bourbon" in names and "rye" not in names:
+        return {"contradiction": 1}
+    own_grain, other_grain = (rye, bourbon) if "rye" in names else (bourbon, rye)
     return {} if own_grain else {"grain_conflict": other_grain}
 
 

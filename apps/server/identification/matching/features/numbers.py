@@ -1,9 +1,10 @@
 """Age, vintage, strength and size. A clearly stated other value is a "contradiction"."""
 
 from catalog.models import STANDARD_VOLUME_ML
-from identification.matching.features.candidate import Candidate, Features
+from identification.matching.features.candidate import Candidate
 from identification.matching.label.label import Label
 from identification.matching.label.numbers import Number, get_strength
+from identification.matching.log_linear import Features
 
 ABV_TOLERANCE = 0.11
 FAR_ABV_DIFFERENCE = 5

@@ -3,8 +3,9 @@
 from functools import lru_cache
 
 from catalog.attributes import Attributes, parse_attributes
-from identification.matching.features.candidate import Candidate, Features
+from identification.matching.features.candidate import Candidate
 from identification.matching.label.label_text import SCATTERED_NAME_FACTOR
+from identification.matching.log_linear import Features
 from identification.matching.words import split_name
 
 LAST_OLD_MEASURE_ERA = "1980s"

@@ -1,12 +1,14 @@
 """Compares a candidate with the other candidates of its brand."""
 
+from collections import Counter
 from collections.abc import Sequence
 
-from identification.matching.features.candidate import Candidate, Features
+from identification.matching.features.candidate import Candidate
 from identification.matching.features.release import SINGLE_CASK_WORDS
 from identification.matching.index.entry import Entry
 from identification.matching.label.label_text import SCATTERED_NAME_FACTOR
-from identification.matching.words import split_name
+from identification.matching.log_linear import Features
+from identification.matching.words import is_distinctive_name, split_name
 
 # With one of these features, an era or batch variant may outrank its standard release.
 VARIANT_EVIDENCE = {"edition_equal", "era_equal", "rare_abv_equal"}
@@ -21,9 +23,9 @@ def compare_siblings(
     editions = [
         (other.entry, other_features)
         for other, other_features in siblings
-        if _get_release(other.entry) == _get_release(entry)
+        if get_release(other.entry) == get_release(entry)
     ]
-    has_standard_release = any(not other.edition for other, _ in editions)
+    has_standard_release = any(_is_standard_release_of(other.entry, entry) for other, _ in siblings)
     is_edition_read = any(
         "edition_equal" in other_features and "contradiction" not in other_features
         for _, other_features in editions
@@ -45,6 +47,16 @@ def compare_siblings(
             other.entry.expression == entry.expression and "age_equal" in other_features
             for other, other_features in siblings
         ),
+        "sibling_expression_read": max(
+            (
+                other_features["expression_prominence"] * other.expression.evidence.quality
+                for other, other_features in siblings
+                if other.expression.evidence.is_phrase
+                and is_distinctive_name(other.expression.name)
+                and not candidate.explained_words.issuperset(other.expression.evidence.words)
+            ),
+            default=0,
+        ),
         "sibling_name_read": any(
             _extends_name(other, candidate) and "contradiction" not in other_features
             for other, other_features in siblings
@@ -57,8 +69,18 @@ def is_core_bottling(entry: Entry) -> bool:
     return entry.prior >= CORE_RANGE_PRIOR and not is_single_cask
 
 
-def _get_release(entry: Entry) -> tuple[object, ...]:
-    return entry.expression, entry.age_years, entry.vintage, entry.bottler
+def get_release(entry: Entry) -> tuple[object, ...]:
+    return entry.brand.name, entry.expression, entry.age_years, entry.vintage, entry.bottler
+
+
+def _is_standard_release_of(other: Entry, entry: Entry) -> bool:
+    """GlenDronach 15, with the alias "Revival", is the standard release of an earlier Revival."""
+    return (
+        not other.edition
+        and entry.expression in (other.expression, *other.aliases)
+        and (other.age_years, other.vintage, other.bottler)
+        == (entry.age_years, entry.vintage, entry.bottler)
+    )
 
 
 def _extends_name(other: Candidate, candidate: Candidate) -> bool:
@@ -68,6 +90,6 @@ def _extends_name(other: Candidate, candidate: Candidate) -> bool:
         and other.entry.age_years == candidate.entry.age_years
         and other.entry.vintage == candidate.entry.vintage
         and other.expression.name == other.entry.expression
-        and set(other.expression.words)
-        > set(candidate.expression.words if candidate.entry.expression else ())
+        and Counter(other.expression.words)
+        > Counter(candidate.expression.words if candidate.entry.expression else ())
     )

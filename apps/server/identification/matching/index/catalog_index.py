@@ -1,7 +1,7 @@
 """An immutable in-memory copy of the catalog, in columns, with inverted indexes."""
 
 from array import array
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from sys import intern
@@ -23,7 +23,7 @@ _NUMBER_FIELDS = ("brand_id", "age_years", "vintage", "abv", "volume_ml", "prior
 _RAREST_PRIOR = 1
 _COUNT_RATIO_PER_PRIOR = 4.0
 
-Texts = tuple[str, str, tuple[str, ...], str, str, str]
+Texts = tuple[str, str, tuple[str, ...], str, str, str, str]
 
 
 @dataclass(frozen=True)
@@ -39,7 +39,7 @@ class CatalogIndex:
     """Like `brand_postings`, without the aliases."""
     bottler_postings: Postings
     bottling_postings: Postings
-    """Rows by each word of the expression, aliases, edition and bottler."""
+    """Rows by each word of the expression, aliases, subtitle, edition and bottler."""
     texts: Sequence[Texts]
     brand_indexes: NDArray[np.int32]
     ages: NDArray[np.int16]
@@ -83,7 +83,11 @@ def build_index(version: int) -> CatalogIndex:
 
     return CatalogIndex(
         version=version,
-        lexicon=Lexicon(brand_counts, (split_name(name) for names in spellings for name in names)),
+        lexicon=Lexicon(
+            brand_counts,
+            (split_name(name) for names in spellings for name in names),
+            _find_shared_expressions(texts, brand_indexes, priors),
+        ),
         brands=brands,
         bottlers=bottlers,
         brand_postings=_index_names(brand.spellings for brand in brands),
@@ -102,6 +106,17 @@ def build_index(version: int) -> CatalogIndex:
     )
 
 
+def _find_shared_expressions(
+    texts: Sequence[Texts], brand_indexes: NDArray[np.int32], priors: NDArray[np.int8]
+) -> list[tuple[str, ...]]:
+    uses = {
+        (split_name(texts[row][1]), brand_indexes[row])
+        for row in np.flatnonzero(priors > _RAREST_PRIOR).tolist()
+    }
+    brand_counts = Counter(words for words, _ in uses if words)
+    return [words for words, brand_count in brand_counts.items() if brand_count > 1]
+
+
 def _compute_shares_of_brand(
     brand_indexes: NDArray[np.int32], priors: NDArray[np.int8]
 ) -> NDArray[np.float32]:
@@ -114,10 +129,14 @@ def _read_bottlings() -> tuple[tuple[Texts, ...], dict[str, NDArray[np.float64]]
     """Return the text fields by row and the number fields by column, common bottlings first."""
     texts: list[Texts] = []
     numbers = array("d")
+    subtitles = {
+        r.cells["id"]: r.cells["subtitle"]
+        for r in read_data_rows(DATA_DIRECTORY, "subtitles.csv", ("id", "subtitle"))
+    }
     rows = Bottling.objects.order_by("-prior", "id").values_list(*_TEXT_FIELDS, *_NUMBER_FIELDS)
     for catalog_id, expression, aliases, bottler, edition, cask, *values in rows.iterator():
         names = (intern(expression), tuple(aliases), intern(bottler), intern(edition), intern(cask))
-        texts.append((catalog_id, *names))
+        texts.append((catalog_id, *names, subtitles.get(catalog_id, "")))
         numbers.extend([value or 0 for value in values])
     columns = np.asarray(numbers).reshape(-1, len(_NUMBER_FIELDS)).T
     return tuple(texts), dict(zip(_NUMBER_FIELDS, columns, strict=True))
@@ -125,9 +144,18 @@ def _read_bottlings() -> tuple[tuple[Texts, ...], dict[str, NDArray[np.float64]]
 
 def _read_brands() -> tuple[list[int], list[BrandEntry]]:
     brands = list(Brand.objects.order_by("id"))
+    phrases = {
+        r.cells["brand"]: r.get_list("phrases")
+        for r in read_data_rows(DATA_DIRECTORY, "brand-phrases.csv", ("brand", "phrases"))
+    }
     return [brand.pk for brand in brands], [
         BrandEntry(
-            brand.name, tuple(brand.aliases), brand.distillery, brand.region or brand.country
+            brand.name,
+            tuple(brand.aliases),
+            brand.distillery,
+            brand.region,
+            brand.country,
+            tuple(phrases.get(brand.name, ())),
         )
         for brand in brands
     ]
@@ -136,7 +164,10 @@ def _read_brands() -> tuple[list[int], list[BrandEntry]]:
 def _read_bottlers() -> list[BottlerEntry]:
     return [
         BottlerEntry(
-            row.cells["name"], tuple(row.get_list("aliases")), tuple(row.get_list("series"))
+            row.cells["name"],
+            tuple(row.get_list("aliases")),
+            tuple(row.get_list("series")),
+            bool(row.cells["is_retailer"]),
         )
         for row in read_data_rows(DATA_DIRECTORY, "bottlers.csv", BOTTLER_COLUMNS)
     ]
@@ -148,10 +179,10 @@ def _collect_rows_by_word(
     """Return the rows that use each word, and each row's word count without its aliases."""
     rows_by_word: dict[str, array[int]] = defaultdict(lambda: array("i"))
     word_counts = np.zeros(len(texts), dtype=np.int16)
-    for row, (_, expression, aliases, bottler, edition, _) in enumerate(texts):
+    for row, (_, expression, aliases, bottler, edition, _, subtitle) in enumerate(texts):
         words = split_name(expression) + split_name(bottler) + split_name(edition)
         word_counts[row] = len(words)
-        for word in set(words).union(*map(split_name, aliases)):
+        for word in set(words).union(*map(split_name, (*aliases, subtitle))):
             rows_by_word[word].append(row)
     return rows_by_word, word_counts
 

@@ -7,6 +7,8 @@ class BrandEntry:
     aliases: tuple[str, ...] = ()
     parent_name: str = ""
     region: str = ""
+    country: str = ""
+    phrases: tuple[str, ...] = ()
 
     @property
     def spellings(self) -> tuple[str, ...]:
@@ -18,6 +20,7 @@ class BottlerEntry:
     name: str
     aliases: tuple[str, ...]
     series: tuple[str, ...]
+    is_retailer: bool
 
     @property
     def spellings(self) -> tuple[str, ...]:
@@ -35,6 +38,7 @@ class Entry:
     bottler: str = ""
     edition: str = ""
     cask: str = ""
+    subtitle: str = ""
     age_years: int | None = None
     vintage: int | None = None
     abv: float | None = None
@@ -42,3 +46,8 @@ class Entry:
     prior: int = 0
     share_of_brand: float = 0
     """The estimated share of the brand's bottles in circulation."""
+
+    @property
+    def is_listed(self) -> bool:
+        """Whether the name is the catalog's, as it also is for an unlisted size without an id."""
+        return self.prior > 0

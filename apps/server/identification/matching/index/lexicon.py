@@ -29,12 +29,17 @@ MAX_FUZZY_WORD_COUNT = 8_000
 
 class Lexicon:
     def __init__(
-        self, brand_counts: Mapping[str, int], proper_names: Iterable[tuple[str, ...]]
+        self,
+        brand_counts: Mapping[str, int],
+        proper_names: Iterable[tuple[str, ...]],
+        shared_expressions: Iterable[tuple[str, ...]],
     ) -> None:
         """`brand_counts` maps each catalog word to the number of brands that use it.
 
         It lists the words of common bottlings first. `proper_names` are brands and bottlers.
+        `shared_expressions` are those that several brands use, such as "Full Proof".
         """
+        self._shared_expressions = frozenset(shared_expressions)
         names = [*proper_names, *map(split_name, STOCK_PHRASES)]
         self._words_by_name = {"".join(words): words for words in names if words}
         name_counts = Counter(word for words in self._words_by_name.values() for word in words)
@@ -49,12 +54,23 @@ class Lexicon:
             if len(word) >= MIN_FUZZY_LENGTH and word.isalpha()
         )
         self._names = sorted(self._words_by_name)
+        self._trigram_counts = Counter(
+            trigram for word in self._fuzzy_words for trigram in set(_split_trigrams(word))
+        )
 
     def __contains__(self, word: str) -> bool:
         return word in self._words
 
     def has_name(self, compact_name: str) -> bool:
         return compact_name in self._words_by_name
+
+    def is_shared_expression(self, words: Sequence[str]) -> bool:
+        return split_name(" ".join(words)) in self._shared_expressions
+
+    def rate_oddity(self, word: str) -> float:
+        """Return the share of letter trigrams that no two known words have. OCR noise has many."""
+        trigrams = _split_trigrams(word)
+        return sum(self._trigram_counts[trigram] < 2 for trigram in trigrams) / len(trigrams)
 
     def get_weight(self, word: str) -> float:
         """Return 0 to 1: how unlikely a label is to show `word` other than in the whisky's name."""
@@ -86,6 +102,10 @@ class Lexicon:
         self, texts: Sequence[str], min_similarity: float
     ) -> list[dict[str, float]]:
         return _find_similar(texts, self._names, min_similarity)
+
+
+def _split_trigrams(word: str) -> list[str]:
+    return [f" {word} "[start : start + 3] for start in range(len(word))]
 
 
 def _find_similar(

@@ -1,5 +1,6 @@
 """What kind of drink a label says it holds."""
 
+import re
 from enum import Enum, auto
 
 from catalog.drink_type import find_other_drink
@@ -15,6 +16,7 @@ MIN_BRAND_STRENGTH = 0.6
 MIN_PROMINENCE_RATIO = 0.6
 MIN_DRINK_WORD_QUALITY = 0.7
 MIN_DRINK_LINE_CONFIDENCE = 0.8
+_LOW_STRENGTH_PATTERN = re.compile(r"(?<![\d.,])1?\d(?:[.,]\d)? ?% ?(?:alc|vol)", re.IGNORECASE)
 _CASK_WORD_STEMS = ("barrel", "cask", "oak", "hogshead")
 
 
@@ -22,7 +24,7 @@ class Drink(Enum):
     WHISKY = auto()
     OTHER = auto()
     PERHAPS_OTHER = auto()
-    """A whisky brand beside another drink's name, which a further line may explain."""
+    """A sign of another drink, which a further line may explain."""
     UNSTATED = auto()
 
 
@@ -32,14 +34,19 @@ def classify_drink(text: LabelText, whisky_strength: float, brand: BrandReading 
         return Drink.OTHER
     if whisky_strength >= MIN_WHISKY_STRENGTH:
         return Drink.WHISKY
+    has_other_word = any(_spell_word(word) in OTHER_DRINK_WORDS for word in text.words)
     if brand and brand.strength >= MIN_BRAND_STRENGTH:
         # Under a whisky brand, a drink in small print is the type of its cask.
         min_prominence = MIN_PROMINENCE_RATIO * brand.evidence.prominence
         is_prominent = any(prominence >= min_prominence for prominence in drinks.values())
-        return Drink.PERHAPS_OTHER if is_prominent else Drink.UNSTATED
-    if drinks or any(_spell_word(word) in OTHER_DRINK_WORDS for word in text.words):
+        has_cask_word = any(word.text.startswith(_CASK_WORD_STEMS) for word in text.words)
+        is_doubtful = (
+            is_prominent or (has_other_word and not has_cask_word) or _has_low_strength(text)
+        )
+        return Drink.PERHAPS_OTHER if is_doubtful else Drink.UNSTATED
+    if drinks or has_other_word:
         return Drink.OTHER
-    return Drink.UNSTATED
+    return Drink.PERHAPS_OTHER if _has_low_strength(text) else Drink.UNSTATED
 
 
 def rate_whisky(text: LabelText) -> float:
@@ -66,6 +73,11 @@ def _find_other_drinks(text: LabelText) -> dict[str, float]:
         if (drink := find_other_drink(line_text)) and find_other_drink(context):
             drinks[drink] = max(drinks.get(drink, 0), _rate_prominence(lines[index]))
     return drinks
+
+
+def _has_low_strength(text: LabelText) -> bool:
+    """A lost digit also makes 45.5% look weak, so this alone does not decide."""
+    return any(_LOW_STRENGTH_PATTERN.search(line.text) for line in text.lines)
 
 
 def _rate_prominence(line: Line) -> float:

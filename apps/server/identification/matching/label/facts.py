@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from catalog.attributes import Attributes, parse_attributes
 from catalog.attributes.age import NUMBER_WORDS
+from identification.matching.label.founding_year import find_founding_years
 from identification.matching.label.layout import compute_distance, is_adjacent
 from identification.matching.label.lines import Line
 from identification.matching.label.numbers import (
@@ -28,7 +29,7 @@ OLD_UNITS = ("oz", "ounce", "2/3", "quart", "pint", "gradi", "g.l")
 # Printed beside a lone number, such a line says what the number is.
 _KEYWORD_LINE_PATTERN = re.compile(
     r"(?:date of |year of )?(?:distilled|distillation|vintage|bottled|filled)(?: in| on| date)?"
-    r"|date of bottling|bottling date|est[bd]?|established|since|founded"
+    r"|date of bottling|bottling date"
     r"|batch(?: no)?|(?:cask|barrel|bottle) (?:no|number)|(?P<unit>proof|vol|alc vol)"
 )
 
@@ -49,7 +50,10 @@ class LabelFacts:
 def read_facts(label_lines: list[Line]) -> LabelFacts:
     # The parser keeps the first value of each attribute.
     lines = sorted(label_lines, key=lambda line: -line.prominence)
-    statements = {line: _compose_statement(line, lines) for line in lines}
+    founding_lines = {word.line for word in find_founding_years(lines) if len(word.line.words) == 1}
+    statements = {
+        line: _compose_statement(line, lines) for line in lines if line not in founding_lines
+    }
     # The separator stops a pattern from joining lines that only the sort order made neighbors.
     attributes = parse_attributes("\n|\n".join(statements.values()))
     attributes_by_line = {

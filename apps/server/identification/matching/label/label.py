@@ -14,8 +14,10 @@ from identification.matching.label.names import (
     read_bottler,
     read_brands,
 )
+from identification.matching.label.origin import PHRASES_BY_COUNTRY, PHRASES_BY_REGION, read_origins
 from identification.matching.label.salience import compute_saliences
 from identification.matching.vocabulary import BRANDS_BY_OWNER
+from identification.matching.words import split_name
 from identification.text_line import TextLine
 
 FULLY_READ_WORD_COUNT = 15
@@ -23,6 +25,8 @@ _CASK_DETAIL_PATTERN = re.compile(
     r"\d\d[./]\d\d[./](?:19|20)\d\d|(?:19|20)\d\d[./]\d\d[./]\d\d|\d\d ?bottles", re.IGNORECASE
 )
 MIN_SINGLE_CASK_QUALITY = 0.8
+RYE_PHRASES = ("straightrye", "ryewhiskey", "ryewhisky", "100rye")
+MIN_RYE_QUALITY = 0.8
 
 
 @dataclass(frozen=True)
@@ -37,6 +41,8 @@ class Label:
     """For each word that could be part of a name, 0 to 1: how much it looks like one."""
     whisky_strength: float
     drink: Drink
+    countries: dict[str, float]
+    regions: dict[str, float]
 
     @property
     def completeness(self) -> float:
@@ -48,6 +54,11 @@ class Label:
         return self.text.find_reading("singlecask").quality >= MIN_SINGLE_CASK_QUALITY
 
     @property
+    def is_rye(self) -> bool:
+        qualities = [self.text.find_reading(phrase).quality for phrase in RYE_PHRASES]
+        return max(qualities) >= MIN_RYE_QUALITY and not self.text.find_reading("bourbon").quality
+
+    @property
     def has_cask_details(self) -> bool:
         """Whether it prints a full date or a bottle count, as no core range's front label does."""
         return any(_CASK_DETAIL_PATTERN.search(line.text) for line in self.text.lines)
@@ -57,7 +68,7 @@ class Label:
     ) -> BottlerReading | None:
         """Return the bottler, unless it owns `brand` or its name is part of the whisky's own."""
         bottler = self.bottler
-        if bottler is None or brand.name in BRANDS_BY_OWNER.get(bottler.name, ()):
+        if bottler is None or _is_owner(bottler, brand):
             return None
         words = bottler.evidence.words
         return None if words and explained_words.issuperset(words) else bottler
@@ -70,20 +81,39 @@ def read_label(lines: Sequence[TextLine], index: CatalogIndex) -> Label:
     text = LabelText(lines, index.lexicon)
     facts = read_facts(text.lines)
     bottler = read_bottler(text, facts, index)
+    brands = read_brands(text, facts, index)
+    if bottler and brands and _is_misread_brand(bottler, brands[0].brand):
+        bottler = None
     bottler_words = set(bottler.evidence.words if bottler else ())
     brands = [
         reading
-        for reading in read_brands(text, facts, index)
+        for reading in brands
         # "Hunter Laing" is not a partial reading of the brand Canadian Hunter.
         if reading.evidence.is_phrase or bottler_words.isdisjoint(reading.evidence.words)
     ]
     whisky_strength = rate_whisky(text)
+    main_brand = brands[0] if brands else None
+    saliences = compute_saliences(text, main_brand)
+    if main_brand and bottler and _is_owner(bottler, main_brand.brand):
+        saliences = {word: value for word, value in saliences.items() if word not in bottler_words}
     return Label(
         text=text,
         facts=facts,
         brands=brands,
         bottler=bottler,
-        saliences=compute_saliences(text, facts.age_keyword_lines),
+        saliences=saliences,
         whisky_strength=whisky_strength,
-        drink=classify_drink(text, whisky_strength, brands[0] if brands else None),
+        drink=classify_drink(text, whisky_strength, main_brand),
+        countries=read_origins(text, PHRASES_BY_COUNTRY),
+        regions=read_origins(text, PHRASES_BY_REGION),
     )
+
+
+def _is_misread_brand(bottler: BottlerReading, brand: BrandEntry) -> bool:
+    """The cut-off "LENSCO" on a Glen Scotia box is not the bottler Glenscoma."""
+    letters = "".join(word.spelling.source for word in bottler.evidence.words)
+    return bottler.evidence.quality < 1 and letters in "".join(split_name(brand.name))
+
+
+def _is_owner(bottler: BottlerReading, brand: BrandEntry) -> bool:
+    return brand.name in BRANDS_BY_OWNER.get(bottler.name, ())

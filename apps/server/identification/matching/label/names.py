@@ -3,9 +3,11 @@
 import re
 from dataclasses import dataclass, replace
 
+from rapidfuzz import fuzz
+
 from catalog.attributes.smws_code import SMWS_BOTTLER, get_smws_brand_name
 from identification.matching.index.catalog_index import CatalogIndex
-from identification.matching.index.entry import BrandEntry
+from identification.matching.index.entry import BottlerEntry, BrandEntry
 from identification.matching.index.postings import Postings
 from identification.matching.label.facts import LabelFacts
 from identification.matching.label.label_text import LabelText
@@ -18,6 +20,8 @@ MAX_BRAND_COUNT = 5
 MIN_BRAND_QUALITY = 0.25
 MIN_PARTIAL_DISTINCTIVENESS = 0.45
 MIN_BOTTLER_QUALITY = 0.6
+MIN_ORDINARY_NAME_QUALITY = 0.8
+MIN_OWN_WORD_SIMILARITY = 70
 MIN_FRAGMENT_LENGTH = 3
 MIN_FRAGMENT_COVERAGE = 0.6
 FIRM_BOTTLER_STRENGTH = 0.6
@@ -79,9 +83,18 @@ def read_brands(text: LabelText, facts: LabelFacts, index: CatalogIndex) -> list
 def read_bottler(text: LabelText, facts: LabelFacts, index: CatalogIndex) -> BottlerReading | None:
     if facts.attributes.smws_code:
         return BottlerReading(SMWS_BOTTLER, "", (SMWS_BOTTLER,), text.find_name(SMWS_BOTTLER), 1)
+    bottlers = [index.bottlers[row] for row in _find_entry_indexes(text, index.bottler_postings)]
+    # A shop's name beside a bottler's only says who ordered the cask.
+    return (
+        _read_named_bottler(text, [bottler for bottler in bottlers if not bottler.is_retailer])
+        or _read_fragmented_bottler(text, index)
+        or _read_named_bottler(text, [bottler for bottler in bottlers if bottler.is_retailer])
+    )
+
+
+def _read_named_bottler(text: LabelText, bottlers: list[BottlerEntry]) -> BottlerReading | None:
     readings = []
-    for bottler_index in _find_entry_indexes(text, index.bottler_postings):
-        bottler = index.bottlers[bottler_index]
+    for bottler in bottlers:
         for name in bottler.spellings:
             evidence = text.find_name(name)
             if _is_bottler_evidence(name, evidence):
@@ -98,7 +111,7 @@ def read_bottler(text: LabelText, facts: LabelFacts, index: CatalogIndex) -> Bot
                     )
                 )
     if not readings:
-        return _read_fragmented_bottler(text, index)
+        return None
     readings.sort(key=lambda reading: -reading.strength)
     series = next((reading for reading in readings if reading.series), None)
     if series is None:
@@ -116,16 +129,16 @@ def read_bottler(text: LabelText, facts: LabelFacts, index: CatalogIndex) -> Bot
 def _read_fragmented_bottler(text: LabelText, index: CatalogIndex) -> BottlerReading | None:
     """Find a curved logo that OCR broke into lines, such as "ATORY", "SIGN" and "VINTAGE"."""
     fragments = {
-        "".join(word.spelling.source for word in line.words): line
+        letters: line
         for line in text.lines
-        if len(line.text) >= MIN_FRAGMENT_LENGTH and line.words[0].text not in BOILERPLATE_WORDS
+        if len(letters := "".join(word.spelling.source for word in line.words))
+        >= MIN_FRAGMENT_LENGTH
+        and BOILERPLATE_WORDS.isdisjoint((letters, line.words[0].text))
     }
     for bottler in index.bottlers:
         for name in (bottler.name, *bottler.aliases):
             letters = "".join(split_name(name))
-            found = [
-                item for item in fragments if len(item) >= MIN_FRAGMENT_LENGTH and item in letters
-            ]
+            found = [item for item in fragments if item in letters]
             covered = {letters.index(item) + i for item in found for i in range(len(item))}
             has_broken_word = any(item not in text.lexicon for item in found)
             if (
@@ -147,8 +160,23 @@ def _is_bottler_evidence(name: str, evidence: Evidence) -> bool:
     line_count = len({word.line for word in evidence.words})
     if line_count > len(split_name(name)) or _follows_customer_phrase(evidence.words[0]):
         return False
-    is_ordinary_text = all(word.text in KNOWN_WORDS for word in evidence.words)
-    return not is_ordinary_text or (len(evidence.words) > 1 and evidence.quality > 0.8)
+    return _has_own_words(name, evidence)
+
+
+def _has_own_words(name: str, evidence: Evidence) -> bool:
+    """Return whether the part of `name` that other labels lack was read: "Asta", not "Morris"."""
+    own_words = [word for word in split_name(name) if word not in KNOWN_WORDS]
+    if not own_words or all(word.text in KNOWN_WORDS for word in evidence.words):
+        return len(evidence.words) > 1 and evidence.quality > MIN_ORDINARY_NAME_QUALITY
+    sources = [word.spelling.source for word in evidence.words]
+    letters = "".join(sources)
+    if sum(map(len, own_words)) < DISTINCTIVE_LETTER_COUNT:
+        return "".join(own_words) in letters and len(sources) <= len(split_name(name))
+    return all(
+        fuzz.partial_ratio(word, letters) >= MIN_OWN_WORD_SIMILARITY
+        for word in own_words
+        if len(word) > MIN_FRAGMENT_LENGTH
+    )
 
 
 def _follows_customer_phrase(word: Word) -> bool:

@@ -15,6 +15,8 @@ from identification.matching.words import is_number
 
 FIRM_STRENGTH = 0.85
 LIKELY_STRENGTH = 0.4
+GARBLED_AGE_FACTOR = 0.8
+DOUBTFUL_FACTOR = 0.4
 AGE_RANGE = range(3, 61)
 COMMON_AGES = (10, 12, 15, 18, 21, 25, 30)
 # Few labels state a lower age: it is more often a numeral that lost a digit.
@@ -27,6 +29,8 @@ _DATE_ATTRIBUTES = ("vintage", "bottling_year")
 _MONTH_NAMES = ("jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec")
 _NUMERIC_MONTH_PATTERN = re.compile(r"(?<!\d)(0?[1-9]|1[0-2])[./-]\d{4}")
 _YEAR_PATTERN = re.compile(r"19[3-9][0-9]|20[0-9][0-9]")
+# "AGED" or an ornament can be read as digits that join the age: "A01012 YEARS".
+_GARBLED_AGE_PATTERN = re.compile(r"\d([1-5]\d) ?years", re.IGNORECASE)
 # "No. 7", "20th", "46%", "#18" and "01" are not ages.
 _OTHER_NUMBER_WORDS = frozenset({"no", "n", "th"})
 _OTHER_NUMBER_PATTERN = re.compile(r"[%#]|^0")
@@ -68,13 +72,17 @@ def read_numbers(
     return ages, vintages
 
 
-def compute_age_from_dates(attributes: Attributes) -> int | None:
-    """Return the age if the label gives distillation and bottling dates in different months."""
+def compute_ages_from_dates(attributes: Attributes) -> list[int]:
+    """Return the ages that the dates allow: two, unless they are in different known months."""
+    if not (attributes.vintage and attributes.bottling_year):
+        return []
+    year_count = attributes.bottling_year - attributes.vintage
     start, end = (_read_month(attributes.sources.get(name, "")) for name in _DATE_ATTRIBUTES)
-    if not (attributes.vintage and attributes.bottling_year and start and end) or start == end:
-        return None
-    age_years = attributes.bottling_year - attributes.vintage - (end < start)
-    return age_years if age_years in AGE_RANGE else None
+    if start and end and start != end:
+        ages = [year_count - (end < start)]
+    else:
+        ages = [year_count, year_count - 1]
+    return [age for age in ages if age in AGE_RANGE]
 
 
 def _read_month(date_text: str) -> int | None:
@@ -103,19 +111,29 @@ def is_age_numeral(line: Line, lines: list[Line]) -> bool:
 
 
 def _rank_numbers(numbers: list[Number]) -> list[Number]:
-    """Weaken numbers near the photo's edge, which may be on a neighboring bottle, and sort."""
-    weighted = [
-        replace(number, strength=number.strength * compute_centrality(number.line.box))
-        for number in numbers
-    ]
-    return sorted(weighted, key=lambda number: -number.strength)
+    """Return each value once, strongest first. A repetition, as on a box, adds to its strength.
+
+    A number near the photo's edge counts less, because it may be on a neighboring bottle.
+    """
+    numbers_by_value: dict[int, Number] = {}
+    for number in sorted(numbers, key=lambda number: (not number.is_stated, -number.strength)):
+        strength = number.strength * compute_centrality(number.line.box)
+        first = numbers_by_value.get(number.value, replace(number, strength=0))
+        strength = 1 - (1 - first.strength) * (1 - strength)
+        numbers_by_value[number.value] = replace(first, strength=strength)
+    return sorted(numbers_by_value.values(), key=lambda number: -number.strength)
 
 
 def _read_age(line: Line, attributes: Attributes, lines: list[Line]) -> Iterator[Number]:
     confidence = line.box.confidence
     if attributes.age_years:
-        factor = 1 if attributes.age_years >= AGE_RANGE.start else 0.5
+        # OCR noise often ends in one "y", as in "A06Y".
+        is_abbreviated = attributes.sources["age_years"].lower().endswith("y")
+        factor = 1 if attributes.age_years in AGE_RANGE and not is_abbreviated else DOUBTFUL_FACTOR
         yield Number(attributes.age_years, factor * confidence, True, line)
+        return
+    if (match := _GARBLED_AGE_PATTERN.search(line.text)) and int(match[1]) in AGE_RANGE:
+        yield Number(int(match[1]), GARBLED_AGE_FACTOR * confidence, True, line)
         return
     value = None if attributes.sources else _read_numeral(line)
     if value is None or value not in AGE_RANGE:
@@ -123,10 +141,11 @@ def _read_age(line: Line, attributes: Attributes, lines: list[Line]) -> Iterator
     if is_age_numeral(line, lines):
         yield Number(value, confidence * (1 if value >= MIN_LIKELY_AGE else 0.5), True, line)
     elif len(line.words) <= 2:
-        size_factor = min(0.3 + line.prominence + 0.4 * any(map(has_age_keyword, lines)), 1)
-        yield Number(
-            value, _rate_age_plausibility(value) * size_factor * confidence**2, False, line
-        )
+        # Another line can stand between a numeral and its "years old".
+        has_keyword = any(map(has_age_keyword, lines))
+        size_factor = min(0.3 + line.prominence + 0.4 * has_keyword, 1)
+        strength = _rate_age_plausibility(value) * size_factor * confidence**2
+        yield Number(value, strength, has_keyword and value in COMMON_AGES, line)
 
 
 def _rate_age_plausibility(value: int) -> float:

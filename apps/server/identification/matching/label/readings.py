@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 
 from identification.matching.index.lexicon import Lexicon
+from identification.matching.label.distillery_line import find_distillery_names
 from identification.matching.label.founding_year import find_founding_years
 from identification.matching.label.layout import is_continued_by
 from identification.matching.label.lines import Line, Word
@@ -13,6 +14,8 @@ from identification.matching.words import is_number
 
 MAX_PHRASE_WORD_COUNT = 6
 MIN_PHRASE_SIMILARITY = 0.76
+MIN_DISTILLERY_SIMILARITY = 0.7
+MIN_INNER_PHRASE_LENGTH = 4
 MAX_WORD_PART_LENGTH = 5
 WORD_PART_FACTOR = 0.2
 MIN_FUZZY_PHRASE_LENGTH = 6
@@ -60,6 +63,8 @@ def collect_readings(lines: list[Line], lexicon: Lexicon) -> dict[str, list[Evid
         )
         if quality > 0 and not is_read_better:
             readings.setdefault(name, []).append(create_evidence(quality, words))
+    for name, evidence in _read_distillery_names(lines, lexicon):
+        readings.setdefault(name, []).append(evidence)
     return readings
 
 
@@ -121,6 +126,9 @@ def _read_phrase(phrase: Phrase) -> Iterator[tuple[str, float, Phrase]]:
     if all(is_number(word.text) for word in phrase):
         return
     source = "".join(_get_sources(phrase))
+    if len(source) < MIN_INNER_PHRASE_LENGTH and len(phrase) < len(phrase[0].line.words):
+        # Short words amid other text spell a short name by chance: "of C" is not "OFC".
+        return
     yield source, 1, phrase
     text = "".join([word.text for word in phrase])
     if text != source:
@@ -142,6 +150,21 @@ def _read_garbled_names(phrases: list[Phrase], lexicon: Lexicon) -> list[tuple[s
         for name, similarity in similarities.items()
     ]
     return sorted(readings, key=lambda reading: -reading[1])
+
+
+def _read_distillery_names(lines: list[Line], lexicon: Lexicon) -> Iterator[tuple[str, Evidence]]:
+    """What a label calls its distillery is a brand, however small or garbled it is."""
+    phrases = [
+        phrase
+        for phrase in find_distillery_names(lines)
+        if not all(word.text in KNOWN_WORDS and word.quality == 1 for word in phrase)
+    ]
+    sources = ["".join(_get_sources(phrase)) for phrase in phrases]
+    similar_names = lexicon.find_similar_names(sources, MIN_DISTILLERY_SIMILARITY)
+    for phrase, similarities in zip(phrases, similar_names, strict=True):
+        if similarities:
+            name = max(similarities, key=similarities.__getitem__)
+            yield name, Evidence(similarities[name] ** 2, 1, phrase, is_phrase=True)
 
 
 def _get_sources(phrase: Phrase) -> list[str]:

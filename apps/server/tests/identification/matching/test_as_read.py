@@ -104,3 +104,55 @@ def test_unlisted_size_of_a_bottling_with_two_sizes_is_offered_once(scan_label):
     matches = scan_label("LAPHROAIG", "AGED 10 YEARS", "SCOTCH WHISKY", "5cl").matches
     names = [(match.expression, match.bottling) for match in matches]
     assert names.count(("10 Year Old", None)) == 1
+
+
+def test_short_name_keeps_its_ordinary_words(find_best_match):
+    match = find_best_match("BOWMORE", "DISTILLER'S JOURNEY", "SCOTCH WHISKY")
+    assert match.expression == "Distiller's Journey"
+
+
+def test_name_continues_on_a_line_of_the_same_size(find_best_match):
+    match = find_best_match("BOWMORE", "THUNDERCLAP", "OAK", "SCOTCH WHISKY")
+    assert match.expression == "Thunderclap Oak"
+
+
+def test_heading_is_not_part_of_the_name(find_best_match):
+    match = find_best_match("BOWMORE", "AGED 19 YEARS", "STRENGTH:", "VINTAGE")
+    assert match.expression == "19 Year Old"
+
+
+def test_single_cask_is_the_edition_and_not_the_name(find_best_match):
+    match = find_best_match("BOWMORE", "SINGLE CASK", "AGED 19 YEARS")
+    assert (match.expression, match.bottling) == ("19 Year Old", "Single Cask")
+
+
+def test_rye_is_named_although_only_its_category_says_so(find_best_match):
+    match = find_best_match("STAGG", "KENTUCKY STRAIGHT RYE WHISKEY", "AGED 9 YEARS")
+    assert match.expression == "9 Year Old Rye"
+
+
+def test_years_without_months_offer_both_possible_ages(scan_label):
+    matches = scan_label("BOWMORE", "DISTILLED 1991", "BOTTLED 2009", "CADENHEAD").matches
+    assert {17, 18} <= {match.age_years for match in matches}
+
+
+def test_name_that_no_catalog_confirms_is_not_high(find_best_match):
+    match = find_best_match("BOWMORE", "THUNDERCLAP", "AGED 19 YEARS", "SCOTCH WHISKY")
+    assert match.confidence < 0.8
+
+
+def test_independent_bottling_with_all_its_facts_is_high(find_best_match):
+    match = find_best_match(
+        "BOWMORE", "CADENHEAD", "DISTILLED 1991", "BOTTLED 2010", "AGED 19 YEARS", "SCOTCH WHISKY"
+    )
+    assert match.confidence >= 0.8
+
+
+def test_parent_brand_is_no_second_reading(scan_label):
+    matches = scan_label("LONGROW", "SPRINGBANK", "AGED 23 YEARS", "SCOTCH WHISKY").matches
+    assert {match.distillery for match in matches if match.catalog_id is None} == {"Longrow"}
+
+
+def test_sibling_of_the_same_age_does_not_take_another_listed_name(find_best_match):
+    match = find_best_match("GLENMORANGIE", "THE QUINTA RUBAN", "10 YEARS OLD", "SCOTCH WHISKY")
+    assert (match.expression, match.catalog_id) == ("10 Year Old The Quinta Ruban", None)

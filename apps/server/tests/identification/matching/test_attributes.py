@@ -1,6 +1,7 @@
 import pytest
 
 from identification.text_line import TextLine
+from tests.factories import create_bottling
 
 
 @pytest.mark.parametrize(
@@ -122,3 +123,34 @@ def test_dates_restore_the_lost_digit_of_an_age(find_best_match):
 
 def test_word_that_resembles_a_number_is_not_an_age(find_best_match):
     assert find_best_match("JACK DANIEL'S", "WHISKEY", "TENN").age_years is None
+
+
+def test_digits_before_an_age_are_a_misread_keyword(find_best_match):
+    assert find_best_match("SPRINGBANK", "A01018 YEARS").catalog_id == "springbank-18-year-old"
+
+
+def test_numeral_is_the_age_although_a_line_separates_its_keyword(find_best_match):
+    match = find_best_match("STAGG", "10", "DISTILLED IN KENTUCKY", "BOURBON WHISKEY", "YEARS OLD")
+    assert (match.age_years, match.catalog_id) == (10, None)
+
+
+def test_noise_that_ends_in_y_is_not_an_age(find_best_match):
+    assert find_best_match("ARDBEG", "CORRYVRECKAN", "88Y").catalog_id == "ardbeg-corryvreckan"
+
+
+def test_signature_that_resembles_a_bottler_is_not_one(find_best_match):
+    match = find_best_match("WOODFORD RESERVE", "DISTILLER'S SELECT", "CHRIS MORRIS")
+    assert match.bottler is None
+
+
+def test_rye_label_does_not_get_the_id_of_a_bourbon(find_best_match):
+    create_bottling("WhistlePig", expression="PiggyBack Bourbon", age_years=6)
+    match = find_best_match("WHISTLEPIG", "PIGGYBACK", "100% RYE", "AGED 6 YEARS", "WHISKEY")
+    assert match.catalog_id is None
+
+
+def test_era_with_the_standard_release_alias_needs_evidence(find_best_match):
+    create_bottling("GlenDronach", age_years=15, aliases=["Revival"], prior=4)
+    create_bottling("GlenDronach", expression="Revival", age_years=15, edition="pre-2016", prior=2)
+    match = find_best_match("GLENDRONACH", "REVIVAL", "AGED 15 YEARS")
+    assert match.catalog_id == "glendronach-15-year-old"

@@ -117,3 +117,38 @@ def test_sibling_name_is_not_an_edition_of_an_alternative(scan_label):
     matches = scan_label("MACALLAN", "DOUBLE CASK", "18 YEARS OLD", "SCOTCH WHISKY").matches
     alternative = next(match for match in matches if match.expression == "18 Year Old Sherry Oak")
     assert alternative.bottling is None
+
+
+def test_garbled_name_after_distilled_at_is_the_brand(find_best_match):
+    create_bottling("Glen Elgin", age_years=12)
+    match = find_best_match("MOONLIGHT", "SCOTCH WHISKY", "DISTILLED AT", "LEDELGIN", "DISTILLERY")
+    assert match.distillery == "Glen Elgin"
+
+
+def test_short_words_in_a_sentence_do_not_spell_a_brand(scan_label):
+    create_bottling("OFC")
+    matches = scan_label("WHISKY", "Master of C le").matches
+    assert "OFC" not in [match.distillery for match in matches]
+
+
+@pytest.mark.parametrize(
+    ("category", "expected_brand"), [("IRISH WHISKEY", "Teeling"), ("JAPANESE WHISKY", "Mars")]
+)
+def test_stated_country_selects_among_equal_names(find_best_match, category, expected_brand):
+    create_bottling(create_brand("Teeling", country="Ireland"), expression="Blackpitts")
+    create_bottling(create_brand("Mars", country="Japan"), expression="Blackpitts")
+    assert find_best_match("BLACKPITTS", category).distillery == expected_brand
+
+
+def test_repeated_word_selects_the_longer_name(find_best_match):
+    create_bottling("Woodford Reserve", expression="Double Oaked", prior=4)
+    create_bottling("Woodford Reserve", expression="Double Double Oaked", prior=2)
+    match = find_best_match("WOODFORD RESERVE", "DOUBLE DOUBLE OAKED")
+    assert match.expression == "Double Double Oaked"
+
+
+def test_year_that_every_label_prints_does_not_name_an_aged_bottling(find_best_match):
+    create_bottling("Bushmills", age_years=16, prior=4)
+    create_bottling("Bushmills", expression="1608", prior=2)
+    match = find_best_match("BUSHMILLS", "AGED 16 YEARS", "IRISH WHISKEY", "1608")
+    assert match.catalog_id == "bushmills-16-year-old"

@@ -54,6 +54,8 @@ def test_photo_without_text_asks_for_a_further_pass(scan_label):
         pytest.param(["JACK DANIEL'S", "HONEY LIQUEUR WITH WHISKEY"], id="liqueur"),
         pytest.param(["BARCELÓ", "RON DOMINICANO", "12 AÑOS"], id="rum"),
         pytest.param(["CHÂTEAU BAUDARE", "APPELLATION FRONTON", "2005"], id="wine"),
+        pytest.param(["SPRINGBANK", "BREWING CO"], id="a brewery with a whisky's name"),
+        pytest.param(["RINGBAN", "BOLDER TASTE", "5.5% ALC/VOL"], id="a weak drink"),
         pytest.param(["OPENING HOURS", "10 TO 18"], id="a sign"),
     ],
 )
@@ -104,3 +106,7 @@ def test_match_whose_age_was_not_read_is_not_high(find_best_match):
 
 def test_match_beside_an_unexplained_name_is_not_high(find_best_match):
     assert find_best_match("ARDBEG", "CORRYVRECKAN", "THUNDERCLAP").confidence < 0.8
+
+
+def test_grape_of_a_cask_does_not_make_a_whisky_wine(find_best_match):
+    assert find_best_match("BOWMORE", "12", "FROM SAUVIGNON CASKS").distillery == "Bowmore"
