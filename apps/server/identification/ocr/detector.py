@@ -5,6 +5,8 @@ import math
 import cv2
 import numpy as np
 
+from identification.ocr.model_graph import ModelGraph
+from identification.ocr.quantization import quantize_feed_forward_blocks
 from identification.ocr.region import Region
 from identification.ocr.runtime import BgrImage, create_session, resize_image, run_model
 from identification.ocr.text_box import TextBox, fit_text_box
@@ -24,7 +26,9 @@ MAX_BOX_COUNT = 150
 
 class TextDetector:
     def __init__(self, thread_count: int) -> None:
-        self._session = create_session("PP-OCRv6_det_small", thread_count)
+        graph = ModelGraph("PP-OCRv6_det_small")
+        quantize_feed_forward_blocks(graph)
+        self._session = create_session(graph, thread_count)
 
     def detect_boxes(self, photo: BgrImage, region: Region, pixel_budget: int) -> list[TextBox]:
         """Scale `region` to about `pixel_budget` pixels, which bounds the time and the memory."""

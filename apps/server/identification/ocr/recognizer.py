@@ -6,6 +6,7 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
+from identification.ocr.recognizer_graph import load_recognizer_graph
 from identification.ocr.runtime import BgrImage, create_session, run_model
 from identification.ocr.text_box import TextBox
 
@@ -38,13 +39,17 @@ class Reading:
 
 class TextRecognizer:
     def __init__(self, thread_count: int) -> None:
-        self._session = create_session("PP-OCRv6_rec_small", thread_count)
-        alphabet = self._session.get_modelmeta().custom_metadata_map["character"].splitlines()
-        self._characters = ["", *alphabet, " "]
+        graph, self._characters = load_recognizer_graph()
+        self._session = create_session(graph, thread_count)
 
-    def read_box(self, photo: BgrImage, box: TextBox, input_width: int | None = None) -> Reading:
-        """Read the line scaled to `input_width`, by default to its natural proportions."""
-        strip = box.crop_image(photo, input_width or _compute_input_width(box), INPUT_HEIGHT)
+    def read_box(
+        self, photo: BgrImage, box: TextBox, width: int | None = None, height: int = INPUT_HEIGHT
+    ) -> Reading:
+        """Read the line scaled to `width` and `height`, by default to its natural proportions."""
+        strip = box.crop_image(photo, width or _compute_input_width(box), height)
+        return Reading(box, *self._read_strip(strip))
+
+    def _read_strip(self, strip: BgrImage) -> tuple[str, float]:
         probabilities = run_model(self._session, strip, mean=127.5, deviation=127.5)
 
         # Greedy CTC decoding: the best class of each frame, without repeats and blanks.
@@ -52,7 +57,7 @@ class TextRecognizer:
         frames = np.flatnonzero((indexes != BLANK_INDEX) & (np.diff(indexes, prepend=-1) != 0))
         text = "".join(self._characters[index] for index in indexes[frames]).strip()
         confidence = float(probabilities[frames, indexes[frames]].mean()) if text else 0.0
-        return Reading(box, text, confidence)
+        return text, confidence
 
 
 def choose_input_width(

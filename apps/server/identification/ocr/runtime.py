@@ -1,11 +1,11 @@
 """ONNX Runtime sessions for the PP-OCRv6 models that the rapidocr package contains."""
 
-from importlib.resources import files
-
 import cv2
 import numpy as np
 import onnxruntime
 from numpy.typing import ArrayLike, NDArray
+
+from identification.ocr.model_graph import ModelGraph
 
 BgrImage = NDArray[np.uint8]
 
@@ -13,14 +13,13 @@ BgrImage = NDArray[np.uint8]
 cv2.setNumThreads(0)
 
 
-def create_session(model_name: str, thread_count: int) -> onnxruntime.InferenceSession:
+def create_session(graph: ModelGraph, thread_count: int) -> onnxruntime.InferenceSession:
     options = onnxruntime.SessionOptions()
     options.intra_op_num_threads = thread_count
     # Memory patterns are cached per input shape, and almost every input has a new shape.
     options.enable_mem_pattern = False
-    model_path = files("rapidocr") / "models" / f"{model_name}.onnx"
     return onnxruntime.InferenceSession(
-        str(model_path), options, providers=["CPUExecutionProvider"]
+        graph.serialize(), options, providers=["CPUExecutionProvider"]
     )
 
 
