@@ -4,6 +4,13 @@ import math
 import re
 
 from catalog.models import PRIOR_RANGE
+from catalog.resolution.single_release import (
+    MAX_ONE_OFF_PRIOR,
+    MIN_CASK_STRENGTH_ABV,
+    is_one_off,
+    is_only_batch,
+    is_single_release,
+)
 from catalog.resolution.starter_entry import StarterEntry
 from catalog.resolution.title import Title
 from catalog.starter_strengths import ABV_TOLERANCE, EXPORT_ABV_RANGE, MAX_MARKET_ABV
@@ -17,13 +24,8 @@ from catalog.terms import (
     UNCHILLFILTERED,
 )
 
-MIN_CASK_STRENGTH_ABV = 52
 MIN_UNCHILLFILTERED_ABV = 46
 MAX_LIMITED_RELEASE_PRIOR = 3
-MAX_ONE_OFF_PRIOR = 2
-MIN_ONE_OFF_ABV = 47
-# From this age, a strength such as 43.2% is the cask's own.
-MIN_NATURALLY_WEAK_AGE = 40
 # A constant, because a limit relative to today would move sales when a file is imported again.
 MIN_CURRENT_BOTTLING_YEAR = 2020
 # From this age, each year's release has its own price.
@@ -32,13 +34,6 @@ MIN_ANNUAL_RELEASE_AGE = 20
 CONDITIONAL_TERMS = frozenset({CASK_STRENGTH, FEIS_ILE, LIMITED, UNCHILLFILTERED})
 # Labels there state no vintage, so a year after the name dates the bottle.
 NON_VINTAGE_COUNTRIES = (AMERICAN_COUNTRY, "Canada")
-
-_OCCASION_PATTERN = re.compile(
-    r"\b(?:inaugural|(?:first|1st) (?:edition|release)|\d+(?:st|nd|rd|th) anniversary"
-    r"|(?:bi)?centenary|bicentennial|jubilee)\b",
-    re.IGNORECASE,
-)
-_DATED_BATCH_PATTERN = re.compile(r"20\d\d-")
 
 
 def is_same_abv(abv: float, other_abv: float) -> bool:
@@ -66,27 +61,6 @@ def _get_abv_limit(entry: StarterEntry) -> float:
     if entry.bottling.prior > MAX_LIMITED_RELEASE_PRIOR:
         return MAX_MARKET_ABV
     return MIN_CASK_STRENGTH_ABV if entry.identity.era else math.inf
-
-
-def is_one_off(entry: StarterEntry) -> bool:
-    """Return whether the entry's strength shows that it was bottled once.
-
-    A recurring release has a round strength, or none in the catalog because its batches vary.
-    """
-    abv = entry.bottling.abv or 0.0
-    is_rare = entry.bottling.prior <= MAX_ONE_OFF_PRIOR
-    # A whole number of US proof is a multiple of 0.5% ABV.
-    round_abv_step = 0.5 if entry.bottling.brand.country == AMERICAN_COUNTRY else 1
-    is_undiluted = (
-        abv > MIN_ONE_OFF_ABV or (entry.identity.age_years or 0) >= MIN_NATURALLY_WEAK_AGE
-    )
-    return is_rare and is_undiluted and abv % round_abv_step != 0
-
-
-def is_single_release(entry: StarterEntry) -> bool:
-    """Return whether the entry was released once, so that a title's year or age adds nothing."""
-    is_occasion = _OCCASION_PATTERN.search(entry.bottling.expression) is not None
-    return is_one_off(entry) or _is_named_batch(entry) or is_occasion
 
 
 def agrees_in_style(title: Title, entry: StarterEntry) -> bool:
@@ -145,28 +119,9 @@ def agrees_in_release(title: Title, entry: StarterEntry) -> bool:
     stated, known = title.identity, entry.identity
     return (
         (stated.era == known.era or is_bottled_in_era(title, entry))
-        and (stated.batch in entry.batches or _is_only_batch(stated.batch, entry))
+        and (stated.batch in entry.batches or is_only_batch(stated.batch, entry))
         and stated.cask_number == known.cask_number
     )
-
-
-def _is_only_batch(batch: str | None, entry: StarterEntry) -> bool:
-    """Return whether `batch` adds nothing to an entry that has none."""
-    if batch is None or entry.identity.batch:
-        return False
-    if batch == "1":
-        # A rare release whose later batches differed in strength would have no ABV.
-        is_rare = entry.bottling.prior <= MAX_ONE_OFF_PRIOR
-        is_strong = (entry.bottling.abv or 0) >= MIN_CASK_STRENGTH_ABV
-        return (is_rare and is_strong) or is_single_release(entry)
-    is_dated = _DATED_BATCH_PATTERN.match(batch) is not None
-    return _is_named_batch(entry) or (is_dated and is_single_release(entry))
-
-
-def _is_named_batch(entry: StarterEntry) -> bool:
-    """Return True for "The Lumberyard Batch", to which a batch code adds nothing."""
-    name = entry.bottling.expression
-    return name.endswith(" Batch") and "Small" not in name and not entry.identity.batch
 
 
 def is_bottled_in_era(title: Title, entry: StarterEntry) -> bool:

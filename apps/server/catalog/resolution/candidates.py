@@ -5,6 +5,7 @@ from typing import NamedTuple
 
 from catalog.resolution import agreement
 from catalog.resolution.outcomes import SkippedLotError, SkipReason
+from catalog.resolution.single_release import is_single_release
 from catalog.resolution.starter_entry import StarterEntry
 from catalog.resolution.title import Title
 from catalog.terms import CASK_STRENGTH, LIMITED, Terms
@@ -88,9 +89,9 @@ def build_candidate(
     is_age_omitted = stated.age_years is None and known.age_years not in {None, *title.bare_numbers}
     if stated.age_years not in (None, known.age_years):
         has_same_vintage = entry.bottling.vintage in stated.years
-        is_single_release = has_same_vintage or agreement.is_single_release(entry)
+        has_one_age = has_same_vintage or is_single_release(entry)
         is_named = is_same_cask or known.terms.distinctive - COMMON_TERMS
-        if known.age_years or not (is_single_release and is_named):
+        if known.age_years or not (has_one_age and is_named):
             return None
     if is_same_cask and (stated.years or stated.bottler):
         return Candidate(entry, Rank(is_same_cask=True), is_age_omitted)
