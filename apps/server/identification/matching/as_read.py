@@ -19,6 +19,7 @@ from identification.matching.vocabulary import (
     FREQUENT_WORDS,
     HEADING_WORDS,
     KNOWN_WORDS,
+    REGION_WORDS,
 )
 from identification.matching.words import is_number, split_name
 
@@ -113,7 +114,7 @@ def read_unlisted_brand(label: Label) -> list[AsRead]:
     ]
     if not lines:
         return []
-    words = _trim_line(max(lines, key=lambda line: line.prominence), bottler_words)
+    words = _select_name_words(label, max(lines, key=lambda line: line.prominence), bottler_words)
     for reading in label.brands:
         if reading.evidence.quality > 0.6 and find_brand_words(label, reading.brand) >= {*words}:
             return []
@@ -198,14 +199,14 @@ def _rate_lines(label: Label, named_words: set[Word]) -> dict[Line, float]:
     """Return each line's salience, to which a long line's many words add little."""
     saliences: dict[Line, float] = {}
     for word, salience in label.saliences.items():
-        if word not in named_words and not _is_heading(word.line):
+        if word not in named_words and not _is_heading(word.line, named_words):
             saliences[word.line] = math.hypot(saliences.get(word.line, 0), salience)
     return saliences
 
 
-def _is_heading(line: Line) -> bool:
+def _is_heading(line: Line, named_words: set[Word]) -> bool:
     return ":" in line.text or HEADING_WORDS.issuperset(
-        word.text for word in line.words if not is_number(word.text)
+        word.text for word in line.words if word not in named_words and not is_number(word.text)
     )
 
 
@@ -233,7 +234,7 @@ def _select_name_words(label: Label, line: Line, named_words: set[Word]) -> tupl
     is_short_name = (
         len(line.words) == len(words) <= MAX_SHORT_NAME_WORD_COUNT
         and all(text.isascii() and text.isalpha() and len(text) > 1 for text in texts)
-        and FREQUENT_WORDS.isdisjoint(texts)
+        and FREQUENT_WORDS.isdisjoint(set(texts) - REGION_WORDS)
     )
     if is_short_name or label.text.lexicon.is_shared_expression(texts):
         return words

@@ -43,6 +43,7 @@ OWN_EVIDENCE = ("expression_read", "age_equal", "vintage_equal", "edition_equal"
 MIN_OWN_EVIDENCE = 0.2
 MAX_AS_READ_BRAND_COUNT = 2
 MIN_AS_READ_BRAND_QUALITY = 0.5
+MIN_CHILD_QUALITY = 0.8
 MIN_RIVAL_STRENGTH_SHARE = 0.75
 
 
@@ -139,12 +140,16 @@ def _is_same_bottle(entry: Entry, other: Entry) -> bool:
 
 def _select_distinct_brands(label: Label) -> list[BrandReading]:
     """Return the strongest brand and its close rivals, unless they only reuse its words."""
+    # A Ledaig label also names its distillery, Tobermory.
+    parent_names = {
+        r.brand.parent_name for r in label.brands if r.evidence.quality >= MIN_CHILD_QUALITY
+    }
+    readings = [reading for reading in label.brands if reading.brand.name not in parent_names]
     brands: list[BrandReading] = []
     claimed_words: set[Word] = set()
-    for reading in label.brands:
-        is_close = reading.strength >= MIN_RIVAL_STRENGTH_SHARE * label.brands[0].strength
-        is_parent = any(other.brand.parent_name == reading.brand.name for other in brands)
-        if is_close and not is_parent and claimed_words.isdisjoint(reading.evidence.words):
+    for reading in readings:
+        is_close = reading.strength >= MIN_RIVAL_STRENGTH_SHARE * readings[0].strength
+        if is_close and claimed_words.isdisjoint(reading.evidence.words):
             brands.append(reading)
         claimed_words.update(reading.evidence.words)
     return brands[:MAX_AS_READ_BRAND_COUNT]

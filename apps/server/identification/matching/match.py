@@ -36,7 +36,7 @@ def create_match(entry: Entry, probability: float, matched_details: tuple[str, .
         distillery=entry.brand.name,
         expression=format_expression(entry.expression, entry.age_years, entry.vintage),
         age_years=entry.age_years,
-        bottling=", ".join(filter(None, (entry.subtitle, entry.edition))) or None,
+        bottling=_format_bottling(entry) or None,
         region=entry.brand.region or entry.brand.country or None,
         cask=entry.cask or None,
         abv=entry.abv,
@@ -48,3 +48,9 @@ def create_match(entry: Entry, probability: float, matched_details: tuple[str, .
         confidence=min(int(probability * 1000) / 1000, 0.99),
         matched_details=matched_details,
     )
+
+
+def _format_bottling(entry: Entry) -> str:
+    if entry.edition in entry.subtitle:
+        return entry.subtitle
+    return ", ".join(filter(None, (entry.subtitle, entry.edition)))

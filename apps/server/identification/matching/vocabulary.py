@@ -50,7 +50,8 @@ BOILERPLATE_WORDS = (
         premium smooth rich unique character appointment majesty queen sons inc www com government
         warning drink responsibly awards award winner medal sour mash ultimate perfected exclusively
         unfiltered uncut artificial caramel carefully traditional notes nose palate taste
-        prodotto imbottigliato importato distillato
+        prodotto imbottigliato importato distillato distille mis en fut ans destilliert abgefullt
+        bouteille fass nr jahre alt
         scozia licenza gradi idrati outturn january february march april may june july august
         september october november december
         """
@@ -106,6 +107,9 @@ FREQUENT_WORDS = _split_words(
     product straight bourbon kentucky established years filtered
     """
 )
+
+# These are also part of names such as "Secret Speyside".
+REGION_WORDS = _split_words("highland speyside")
 
 _DRINK_NAMES = _split_words(
     """

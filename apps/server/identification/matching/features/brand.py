@@ -14,7 +14,10 @@ def compare_brand(label: Label, brand: BrandEntry, brand_words: set[Word]) -> Fe
     }
     reading = label.get_brand_reading(brand.name)
     if reading is None:
-        return features | {"brand_unread": 1}
+        other_strengths = [
+            other.strength for other in label.brands if not _is_printed_by(other.brand, brand)
+        ]
+        return features | {"brand_unread": 1, "other_brand_read": max(other_strengths, default=0)}
     quality = reading.evidence.quality
     rival_strengths = [
         other.strength
@@ -34,6 +37,11 @@ def compare_brand(label: Label, brand: BrandEntry, brand_words: set[Word]) -> Fe
         # A doubtful brand beside a large other name is probably a misreading.
         "larger_name": (1 - quality) * max(other_name_sizes, default=0),
     }
+
+
+def _is_printed_by(other: BrandEntry, brand: BrandEntry) -> bool:
+    """Return whether the labels of `brand` name `other`, as Lagavulin's name Port Ellen."""
+    return any(other.name in name for name in (brand.parent_name, *brand.phrases))
 
 
 def _rate_conflict(stated_origins: dict[str, float], origin: str) -> float:

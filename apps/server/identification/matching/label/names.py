@@ -19,6 +19,7 @@ from identification.matching.words import split_name
 MAX_BRAND_COUNT = 5
 MIN_BRAND_QUALITY = 0.25
 MIN_PARTIAL_DISTINCTIVENESS = 0.45
+MIN_SUFFIXED_QUALITY = 0.8
 MIN_BOTTLER_QUALITY = 0.6
 MIN_ORDINARY_NAME_QUALITY = 0.8
 MIN_OWN_WORD_SIMILARITY = 70
@@ -77,7 +78,22 @@ def read_brands(text: LabelText, facts: LabelFacts, index: CatalogIndex) -> list
             best.evidence.is_phrase or best.distinctiveness >= MIN_PARTIAL_DISTINCTIVENESS
         ):
             readings.append(best)
+    readings = [reading for reading in readings if not _is_glenlivet_suffix(reading, readings)]
     return sorted(readings, key=lambda reading: -reading.strength)[:MAX_BRAND_COUNT]
+
+
+def _is_glenlivet_suffix(reading: BrandReading, readings: list[BrandReading]) -> bool:
+    """Many Speyside distilleries once added the valley to their names: "Dailuaine-Glenlivet"."""
+    if reading.brand.name != "Glenlivet":
+        return False
+    first_line = reading.evidence.words[0].line if reading.evidence.words else None
+    return any(
+        other is not reading
+        and other.evidence.quality >= MIN_SUFFIXED_QUALITY
+        and other.brand.region == "Speyside"
+        and any(word.line is first_line for word in other.evidence.words)
+        for other in readings
+    )
 
 
 def read_bottler(text: LabelText, facts: LabelFacts, index: CatalogIndex) -> BottlerReading | None:

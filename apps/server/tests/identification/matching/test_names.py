@@ -152,3 +152,17 @@ def test_year_that_every_label_prints_does_not_name_an_aged_bottling(find_best_m
     create_bottling("Bushmills", expression="1608", prior=2)
     match = find_best_match("BUSHMILLS", "AGED 16 YEARS", "IRISH WHISKEY", "1608")
     assert match.catalog_id == "bushmills-16-year-old"
+
+
+def test_series_and_vintage_do_not_outweigh_another_legible_brand(find_best_match):
+    create_bottling(
+        "Ardbeg", expression="Connoisseurs Choice", vintage=1990, bottler="Gordon & MacPhail"
+    )
+    match = find_best_match("CONNOISSEURS CHOICE", "BOWMORE", "DISTILLED 1990", "SCOTCH WHISKY")
+    assert match.distillery == "Bowmore"
+
+
+def test_glenlivet_suffix_without_an_alias_is_not_the_brand(scan_label):
+    create_bottling(create_brand("Dailuaine", region="Speyside"), age_years=16)
+    matches = scan_label("DAILUAINE-GLENLIVET", "12 YEARS OLD", "SCOTCH WHISKY").matches
+    assert "Glenlivet" not in [match.distillery for match in matches]
