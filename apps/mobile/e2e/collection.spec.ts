@@ -106,11 +106,16 @@ test("a press on the selected tab scrolls back to the total", async ({ app, page
 });
 
 test("a double tap zooms into the photo", async ({ app, page }) => {
+  await page.clock.install();
   await openWithSamples(app, "/bottle/sample-0");
   await app.pressButton("bottleDetails.viewPhoto");
   const photo = page.getByRole("img", { name: /^Photo of/ });
+  await photo.hover();
 
-  await photo.dblclick({ delay: 40 });
+  // The gesture's 250 ms limit per tap is a page timer, which a stalled machine could exceed.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await photo.dblclick();
+  await page.clock.resume();
 
   await expect.poll(async () => (await photo.boundingBox()).width).toBeGreaterThan(1000);
 });
