@@ -9,7 +9,7 @@ import { Touchable } from "@/components/Touchable";
 import { useIsNarrow } from "@/hooks/use-is-narrow";
 
 // At a larger scale, the longest word of a currency name exceeds a row in a 320-point window.
-const MAX_TITLE_FONT_SCALE = 1.75;
+const MAX_FONT_SCALE = 1.75;
 
 type Option<Value> = {
   value: Value;
@@ -57,12 +57,16 @@ export function OptionList<Value extends string>({
                 <View style={[styles.texts, !isNarrow && styles.inline]}>
                   <Text
                     variant={isSelected ? "strong" : "body"}
-                    maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                    maxFontSizeMultiplier={MAX_FONT_SCALE}
                     style={!isNarrow && styles.texts}
                   >
                     {option.title}
                   </Text>
-                  {option.detail ? <Text variant="secondary">{option.detail}</Text> : null}
+                  {option.detail ? (
+                    <Text variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                      {option.detail}
+                    </Text>
+                  ) : null}
                 </View>
               </Touchable>
             </Fragment>
