@@ -15,8 +15,6 @@ MODEL_STRIDE = 32
 # Values near ImageNet's statistics find more label text than RapidOCR's default of 127.5 for both.
 CHANNEL_MEANS = (124, 116, 104)
 CHANNEL_DEVIATION = 64
-# Separating lines needs more resolution than following one does.
-VERTICAL_STRETCH = 1.15
 MAX_ENLARGEMENT = 3.5
 MIN_PIXEL_PROBABILITY = 0.15
 MIN_BOX_PROBABILITY = 0.3
@@ -30,14 +28,16 @@ class TextDetector:
         quantize_feed_forward_blocks(graph)
         self._session = create_session(graph, thread_count)
 
-    def detect_boxes(self, photo: BgrImage, region: Region, pixel_budget: int) -> list[TextBox]:
-        """Scale `region` to about `pixel_budget` pixels, which bounds the time and the memory."""
+    def detect_boxes(
+        self, photo: BgrImage, region: Region, pixel_count: int, vertical_stretch: float
+    ) -> list[TextBox]:
+        """Scale `region` to about `pixel_count` pixels, which bounds the time and the memory."""
         crop = photo[region.top : region.bottom, region.left : region.right]
         height, width = crop.shape[:2]
-        scale = min(MAX_ENLARGEMENT, math.sqrt(pixel_budget / (width * height)))
+        scale = min(MAX_ENLARGEMENT, math.sqrt(pixel_count / (width * height)))
         input_width, input_height = (
             MODEL_STRIDE * max(1, round(side * scale / MODEL_STRIDE))
-            for side in (width / VERTICAL_STRETCH, height * VERTICAL_STRETCH)
+            for side in (width / vertical_stretch, height * vertical_stretch)
         )
         model_input = resize_image(crop, input_width, input_height)
         probabilities = run_model(self._session, model_input, CHANNEL_MEANS, CHANNEL_DEVIATION)[0]
@@ -48,8 +48,8 @@ class TextDetector:
         boxes = []
         # Label 0 is the background.
         for label in 1 + np.argsort(-stats[1:, cv2.CC_STAT_AREA])[:MAX_BOX_COUNT]:
-            left, top, core_width, core_height, pixel_count = stats[label]
-            if pixel_count < MIN_CORE_PIXEL_COUNT or min(core_width, core_height) < 2:
+            left, top, core_width, core_height, core_area = stats[label]
+            if core_area < MIN_CORE_PIXEL_COUNT or min(core_width, core_height) < 2:
                 continue
             window = np.s_[top : top + core_height, left : left + core_width]
             is_core = labels[window] == label

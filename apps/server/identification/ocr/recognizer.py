@@ -45,7 +45,7 @@ class TextRecognizer:
     def read_box(
         self, photo: BgrImage, box: TextBox, width: int | None = None, height: int = INPUT_HEIGHT
     ) -> Reading:
-        """Read the line scaled to `width` and `height`, by default to its natural proportions."""
+        """Read the line scaled to `width` and `height`, by default to its own proportions."""
         strip = box.crop_image(photo, width or _compute_input_width(box), height)
         return Reading(box, *self._read_strip(strip))
 
@@ -61,7 +61,7 @@ class TextRecognizer:
 
 
 def choose_input_width(
-    photo: BgrImage, box: TextBox, stroke_pitch: float, max_width: int
+    photo: BgrImage, box: TextBox, stroke_pitch: float, max_width: int = MAX_INPUT_WIDTH
 ) -> int | None:
     """Return a width with about `stroke_pitch` columns per stroke, or None above `max_width`.
 

@@ -23,6 +23,7 @@ MAX_CURVED_THICKNESS_RATIO = 0.9
 CURVE_POINT_COUNT = 17
 MAX_THICKNESS_RATIO = 2.5
 MIN_LINE_OVERLAP = 0.4
+MAX_SAMPLE_SPACING = 1.25
 
 
 @dataclass(frozen=True, eq=False)
@@ -40,7 +41,12 @@ class TextBox:
         center: Points = self.center_line.mean(axis=0)
         return center
 
-    @property
+    @cached_property
+    def bounds(self) -> tuple[float, ...]:
+        """The center line's left, top, right and bottom."""
+        return (*self.center_line.min(axis=0).tolist(), *self.center_line.max(axis=0).tolist())
+
+    @cached_property
     def angle(self) -> float:
         """The reading direction, in radians clockwise from rightward."""
         delta_x, delta_y = self.center_line[-1] - self.center_line[0]
@@ -53,13 +59,21 @@ class TextBox:
     def reverse_direction(self) -> "TextBox":
         return TextBox(self.center_line[::-1], self.thickness)
 
+    def extend_ends(self, margin: float) -> "TextBox":
+        return TextBox(_extend_line(self.center_line, margin), self.thickness)
+
     def is_same_line(self, other: "TextBox") -> bool:
         """Return whether the two boxes outline the same text, or one outlines part of the other."""
         return bool(
             1 / MAX_THICKNESS_RATIO < self.thickness / other.thickness < MAX_THICKNESS_RATIO
-            and math.dist(self.center, other.center) < (self.length + other.length) / 2
+            and self._measure_bounds_gap(other) < max(self.thickness, other.thickness) / 2
             and max(self._measure_overlap(other), other._measure_overlap(self)) > MIN_LINE_OVERLAP
         )
+
+    def _measure_bounds_gap(self, other: "TextBox") -> float:
+        left, top, right, bottom = self.bounds
+        other_left, other_top, other_right, other_bottom = other.bounds
+        return max(left - other_right, other_left - right, top - other_bottom, other_top - bottom)
 
     def _measure_overlap(self, other: "TextBox") -> float:
         """Return the fraction of this box's center line that runs through the middle of `other`."""
@@ -73,17 +87,20 @@ class TextBox:
 
     def crop_image(self, photo: BgrImage, width: int, height: int) -> BgrImage:
         """Return the text as a straight horizontal strip of the given size."""
-        # Large text is sampled at the photo's resolution and then averaged, to avoid aliasing.
-        row_count = max(height, round(self.thickness))
-        column_count = round(width * row_count / height)
+        # Large text is sampled near the photo's resolution and then averaged, to avoid aliasing.
+        # OpenCV averages fastest by a whole factor.
+        factor = math.ceil(self.thickness / height / MAX_SAMPLE_SPACING)
+        row_count, column_count = factor * height, factor * width
         points = _resample_line(self.center_line, column_count)
         normals = _resample_values(
             self.center_line, _compute_normals(self.center_line), column_count
         )
-        row_offsets = np.linspace(-self.thickness / 2, self.thickness / 2, row_count)
+        row_offsets = np.linspace(
+            -self.thickness / 2, self.thickness / 2, row_count, dtype=np.float32
+        )
         # OpenCV puts a pixel's center at integer coordinates.
         map_x, map_y = (
-            (points[:, axis] - 0.5 + np.outer(row_offsets, normals[:, axis])).astype(np.float32)
+            np.float32(points[:, axis] - 0.5) + np.outer(row_offsets, np.float32(normals[:, axis]))
             for axis in (0, 1)
         )
         strip = cv2.remap(photo, map_x, map_y, cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE)

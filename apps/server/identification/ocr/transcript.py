@@ -11,7 +11,6 @@ from identification.text_line import TextLine
 MIN_CONFIDENCE = 0.5
 MIN_LEGIBLE_CONFIDENCE = 0.8
 MIN_LEGIBLE_LENGTH = 3
-MIN_FINAL_CONFIDENCE = 0.93
 # Text in another direction must outweigh upright text by this factor to turn the photo.
 UPRIGHT_BIAS = 2
 
@@ -20,11 +19,13 @@ class Transcript:
     def __init__(self, photo: BgrImage) -> None:
         self.photo = photo
         self.readings: list[Reading] = []
+        # Detected lines that exceeded the last budget.
+        self.unread_boxes: list[TextBox] = []
 
-    def has_final_reading(self, box: TextBox) -> bool:
-        """Return whether the whole of `box` is already read with high confidence."""
+    def has_final_reading(self, box: TextBox, min_confidence: float) -> bool:
+        """Return whether the whole of `box` is already read above `min_confidence`."""
         return any(
-            reading.confidence > MIN_FINAL_CONFIDENCE
+            reading.confidence > min_confidence
             and box.length < reading.box.length + box.thickness / 2
             for reading in self._find_readings(box)
         )

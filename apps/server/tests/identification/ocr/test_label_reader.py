@@ -2,7 +2,7 @@ import numpy as np
 import pytest
 from PIL import Image
 
-from identification.ocr.label_reader import PASSES
+from identification.ocr.passes import PASSES
 from identification.photo import decode_photo
 from identification.services import get_ocr_worker
 from tests.images import draw_arched_text, draw_label, encode_image

@@ -47,13 +47,13 @@ def test_illegible_reading_is_dropped():
 def test_confident_line_is_not_read_again():
     transcript = create_transcript(Reading(create_box(), "ARDBEG", 0.99))
 
-    assert transcript.has_final_reading(create_box(2, 204))
+    assert transcript.has_final_reading(create_box(2, 204), min_confidence=0.93)
 
 
 def test_confident_fragment_is_read_again_in_a_longer_box():
     transcript = create_transcript(Reading(create_box(0, 120), "ARD", 0.99))
 
-    assert not transcript.has_final_reading(create_box())
+    assert not transcript.has_final_reading(create_box(), min_confidence=0.93)
 
 
 def test_numeral_survives_a_line_that_skips_it():
