@@ -188,6 +188,9 @@ def agrees_in_years(title: Title, entry: StarterEntry) -> bool:
 def _has_only_one_date(title: Title, entry: StarterEntry) -> bool:
     """Return whether an entry without years can only be from the year that the title states."""
     bottling = entry.bottling
+    if entry.identity.batch and title.has_leading_year:
+        # A batch has one vintage, whereas its number can return in another release year.
+        return True
     is_named = bool(entry.identity.terms.distinctive)
     # Several vintages of one name can share a strength such as 53.5%, but hardly 53.7%.
     may_have_other_vintages = title.has_leading_year and (bottling.abv or 0) % 0.5 == 0

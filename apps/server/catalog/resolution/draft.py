@@ -69,7 +69,13 @@ def _find_base(title: Title, candidates: list[Candidate]) -> StarterEntry | None
     if len({entry.identity.terms.distinctive for entry in closest}) > 1:
         return None
     base = min(closest, key=lambda entry: (bool(entry.identity.batch), entry.bottling.id))
-    if not title.identity.terms.distinctive <= base.allowed_terms:
+    stated_terms = title.identity.terms.distinctive
+    if not stated_terms <= base.allowed_terms:
+        return None
+    # Today's name may go without saying, but "Glenlivet 1953 15 Year Old" never had it.
+    is_old_release = title.has_leading_year or title.identity.era
+    omitted_terms = base.identity.terms.distinctive - title.implied_terms
+    if is_old_release and omitted_terms and not stated_terms:
         return None
     return base
 

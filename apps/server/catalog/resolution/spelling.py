@@ -20,7 +20,10 @@ class SpellingCorrector:
             self._words.update(filter(str.isalpha, words))
             pairs = (pair for pair in pairwise(words) if "".join(pair).isalpha())
             self._pairs_by_compound.update({"".join(pair): " ".join(pair) for pair in pairs})
-        self._long_words = sorted(w for w in self._words if len(w) >= MIN_CORRECTABLE_LENGTH)
+        # "Distiller's" is no misspelling of the generic "Distillery".
+        self._long_words = sorted(
+            word for word in self._words - GENERIC_WORDS if len(word) >= MIN_CORRECTABLE_LENGTH
+        )
 
     def correct_text(self, text: str) -> str:
         """Join "A Bunadh", split "Blackbush" and repair "Uigedail"."""

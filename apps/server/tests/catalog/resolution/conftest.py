@@ -47,6 +47,11 @@ BOTTLINGS_BY_ID = {
     "carsebridge-48": ("Carsebridge", {"age_years": 48, "abv": 43.2, "prior": 1}),
     "teaninich-17": ("Teaninich", {"age_years": 17, "abv": 55.9, "prior": 2}),
     "ardbeg-23": ("Ardbeg", {"expression": "Something", "age_years": 23, "abv": 46.3, "prior": 2}),
+    "glenlivet-15": (
+        "Glenlivet",
+        {"expression": "French Oak", "age_years": 15, "aliases": ["Single Malt"]},
+    ),
+    "bowmore-exclusive": ("Bowmore", {"expression": "Distillery Exclusive"}),
     "ardbeg-25": ("Ardbeg", {"age_years": 25, "abv": 46}),
     "pappy-15": (
         "Pappy Van Winkle",

@@ -160,6 +160,8 @@ def test_spellings_of_one_release_share_an_id_in_any_order(catalog, titles, expe
         ("Macallan Sherry Wood 12yo (1000ml)", "Macallan 12 Year Old Sherry Oak 1 Litre"),
         ("Wild Turkey Kentucky Straight Bourbon 1970s", "Wild Turkey 1970s"),
         ("Ardbeg 10 Year Old 57.1%", "Ardbeg 10 Year Old 57.1%"),
+        ("Glenlivet 1953 15 Year Old", "Glenlivet 1953 15 Year Old"),
+        ("Bowmore Distiller's Anthology", "Bowmore Distiller's Anthology"),
         ("Speyside Single Malt 1973 Adelphi", "Undisclosed Speyside 1973 Adelphi"),
     ],
 )

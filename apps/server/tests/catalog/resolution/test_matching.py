@@ -144,6 +144,7 @@ def test_one_off_release_matches_with_an_age_and_year_that_the_catalog_lacks(res
     [
         ("Raasay Inaugural Release 2020", "raasay-inaugural"),
         ("Booker's 7 Year Old The Lumberyard Batch", "bookers-lumberyard"),
+        ("Ardbeg 2000 Traigh Bhan Batch 2", "ardbeg-bhan-2"),
         ("Booker's Rye #2016-LE", "bookers-rye"),
         ("Wild Turkey Lineage Batch #1", "wild-turkey-lineage"),
         ("Carsebridge 1970 Cask Strength 48 Year Old", "carsebridge-48"),
