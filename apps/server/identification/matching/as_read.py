@@ -23,7 +23,6 @@ from identification.matching.vocabulary import (
 )
 from identification.matching.words import is_number, split_name
 
-CLEAR_BRAND_STRENGTH = 0.65
 MIN_NUMBER_STRENGTH = 0.3
 MAX_AGE_COUNT = 2
 MIN_UNKNOWN_WORD_CONFIDENCE = 0.95
@@ -104,7 +103,7 @@ def _list_possible_ages(label: Label, brand: BrandEntry) -> list[int | None]:
 
 def read_unlisted_brand(label: Label) -> list[AsRead]:
     """Take the most prominent name on the label as a brand that the catalog lacks."""
-    if label.brands and label.brands[0].strength >= CLEAR_BRAND_STRENGTH:
+    if label.has_clear_brand:
         return []
     bottler_words = set(label.bottler.evidence.words) if label.bottler else set()
     lines = [

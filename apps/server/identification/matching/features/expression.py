@@ -20,7 +20,7 @@ def compare_expression(candidate: Candidate) -> Features:
         "expression_prominence": weight * evidence.quality * evidence.prominence,
         "expression_phrase": evidence.quality * (evidence.is_phrase and len(words) > 1),
     }
-    if not label.get_brand_reading(entry.brand.name):
+    if not (entry.bottler or label.get_brand_reading(entry.brand.name)):
         rare_letter_count = sum(lexicon.get_rarity(word) * len(word) for word in words)
         distinctiveness = min(rare_letter_count / DISTINCTIVE_LETTER_COUNT, 1)
         features["expression_implies_brand"] = distinctiveness * evidence.quality**2

@@ -16,7 +16,9 @@ SINGLE_CASK_WORDS = frozenset({"single", "barrel", "private", "solist"})
 def compare_bottler(candidate: Candidate) -> Features:
     label, entry = candidate.label, candidate.entry
     if label.bottler and label.bottler.name == entry.bottler:
-        return {"bottler_equal": label.bottler.strength}
+        # A bottler's series spans many distilleries, so it does not stand in for the brand.
+        is_other_brand = label.has_clear_brand and not label.get_brand_reading(entry.brand.name)
+        return {"contradiction": 1} if is_other_brand else {"bottler_equal": label.bottler.strength}
     features: Features = {"bottler_unread": bool(entry.bottler)}
     if bottler := label.find_independent_bottler(entry.brand, candidate.explained_words):
         features["bottler_conflict"] = bottler.strength

@@ -21,6 +21,7 @@ from identification.matching.words import split_name
 from identification.text_line import TextLine
 
 FULLY_READ_WORD_COUNT = 15
+CLEAR_BRAND_STRENGTH = 0.65
 _CASK_DETAIL_PATTERN = re.compile(
     r"\d\d[./]\d\d[./](?:19|20)\d\d|(?:19|20)\d\d[./]\d\d[./]\d\d|\d\d ?bottles", re.IGNORECASE
 )
@@ -48,6 +49,10 @@ class Label:
     def completeness(self) -> float:
         """1 if so much text is legible that a printed age or expression would have been read."""
         return min(len(self.text.words) / FULLY_READ_WORD_COUNT, 1)
+
+    @property
+    def has_clear_brand(self) -> bool:
+        return bool(self.brands) and self.brands[0].strength >= CLEAR_BRAND_STRENGTH
 
     @property
     def is_single_cask(self) -> bool:
