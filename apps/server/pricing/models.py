@@ -51,6 +51,15 @@ class AuctionSale(models.Model):
         return f"{self.lot_id}: {self.title}"
 
 
+class SalesRevision(models.Model):
+    """One row, whose token database triggers replace whenever a sale or a house changes."""
+
+    token = models.UUIDField()
+
+    def __str__(self) -> str:
+        return str(self.token)
+
+
 class LotCorrection(models.Model):
     """An operator's decision about one lot; imports apply it instead of resolving the title."""
 

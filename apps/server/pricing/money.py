@@ -1,8 +1,8 @@
 """Arithmetic on integer minor units. Every result is exact, then rounded half up once."""
 
 import datetime
-from collections.abc import Iterable, Mapping, Sequence
-from dataclasses import dataclass
+from collections.abc import Iterable, Mapping
+from dataclasses import dataclass, field
 from decimal import Decimal
 from fractions import Fraction
 from functools import cache
@@ -23,7 +23,7 @@ def convert_to_minor_units(amount: Decimal, currency: str) -> int:
     return divide_half_up(numerator * get_minor_units_per_unit(currency), denominator)
 
 
-def compute_median(amounts: Sequence[int]) -> int:
+def compute_median(amounts: Iterable[int]) -> int:
     ordered = sorted(amounts)
     return divide_half_up(ordered[(len(ordered) - 1) // 2] + ordered[len(ordered) // 2], 2)
 
@@ -31,9 +31,9 @@ def compute_median(amounts: Sequence[int]) -> int:
 @dataclass(frozen=True)
 class RateTable:
     date: datetime.date
-    units_per_euro: Mapping[str, Decimal]
+    units_per_euro: Mapping[str, Decimal] = field(hash=False)
     """EUR and the currencies published on `date`: those offered for display and import."""
-    discontinued_units_per_euro: Mapping[str, Decimal]
+    discontinued_units_per_euro: Mapping[str, Decimal] = field(hash=False)
     """Final rates, for amounts that were stored before their currency was discontinued."""
 
     def get_minor_units_per_euro(self, currency: str) -> Fraction:
@@ -53,11 +53,10 @@ class MoneyConverter:
         numerator, denominator = self._get_ratio(currency)
         return divide_half_up(amount * numerator, denominator)
 
-    def convert_amounts(self, amounts: Iterable[int], currency: str) -> list[int]:
+    def get_float_rate(self, currency: str) -> float:
+        """Return the factor that `convert_amount` applies, for ordering amounts only."""
         numerator, denominator = self._get_ratio(currency)
-        # divide_half_up, inlined because a price history converts thousands of amounts.
-        factor, divisor = 2 * numerator, 2 * denominator
-        return [(amount * factor + denominator) // divisor for amount in amounts]
+        return numerator / denominator
 
     def _compute_ratio(self, currency: str) -> tuple[int, int]:
         ratio = self._target_units_per_euro / self._rates.get_minor_units_per_euro(currency)

@@ -16,13 +16,10 @@ class ValuationQuerySerializer(serializers.Serializer[Any]):
 
 
 class SaleListSerializer(serializers.ListSerializer[Any]):
-    """Skips the per-field dispatch, which would dominate a response with thousands of sales."""
+    """Passes the sales through: `auction_summary.Sale` already has the fields declared below."""
 
-    def to_representation(self, data: Any) -> list[dict[str, Any]]:
-        return [
-            {"soldAt": sold_at, "hammer": hammer, "auctionHouse": auction_house, "url": url}
-            for sold_at, hammer, auction_house, url in data
-        ]
+    def to_representation(self, data: Any) -> list[Any]:
+        return list(data)
 
 
 class SaleSerializer(serializers.Serializer[Any]):

@@ -46,7 +46,7 @@ def test_listings_url_is_a_search_and_no_lot_url_is_invented(common_bottling):
     valuation = get_valuation(common_bottling, "GBP", get_rate_table(), TODAY)
 
     assert valuation.listings_url.endswith("keyword=Ardbeg+10+Year+Old")
-    assert {sale.url for sale in valuation.sales} == {None}
+    assert {sale["url"] for sale in valuation.sales} == {None}
 
 
 def test_prices_follow_the_shelf_price(common_bottling):

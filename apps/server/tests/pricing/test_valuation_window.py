@@ -49,7 +49,7 @@ def test_sales_are_those_of_the_last_25_months_newest_first(today, ages_in_days)
         transaction.set_rollback(True)
 
     expected = [sold_at for sold_at in sale_dates if sold_at >= subtract_months(today, 25)]
-    assert [sale.sold_at for sale in valuation.sales] == sorted(expected, reverse=True)
+    assert [sale["soldAt"] for sale in valuation.sales] == sorted(expected, reverse=True)
 
 
 @pytest.mark.parametrize(
