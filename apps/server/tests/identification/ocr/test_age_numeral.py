@@ -1,7 +1,7 @@
 import numpy as np
 import pytest
 
-from identification.ocr.age_numeral import is_age_numeral, propose_numeral_boxes
+from identification.ocr.age_numeral import is_age_numeral, propose_gap_boxes, propose_numeral_boxes
 from identification.ocr.recognizer import Reading
 from identification.ocr.text_box import TextBox
 
@@ -42,3 +42,28 @@ def test_distant_number_is_not_the_keywords_numeral():
 @pytest.mark.parametrize(("text", "confidence"), [("07", 1), ("105", 1), ("D1", 1), ("12", 0.8)])
 def test_doubtful_reading_is_not_an_age(text, confidence):
     assert not is_age_numeral(create_reading(text, confidence=confidence))
+
+
+def test_numeral_is_sought_in_the_gap_between_two_short_words():
+    [boxes] = propose_gap_boxes([create_reading("YEARS"), create_reading("OLD", 300)])
+
+    assert [tuple(box.center) for box in boxes] == [pytest.approx((250, 200))] * len(boxes)
+
+
+@pytest.mark.parametrize(
+    "second_word",
+    [
+        pytest.param(create_reading("OLD", 265), id="a word space"),
+        pytest.param(create_reading("OLD", 400), id="another column"),
+        pytest.param(create_reading("OLD", 300, center_y=225), id="another line"),
+        pytest.param(create_reading("DISTILLERY", 300), id="a long word"),
+    ],
+)
+def test_other_spaces_are_not_gaps_for_a_numeral(second_word):
+    assert propose_gap_boxes([create_reading("YEARS"), second_word]) == []
+
+
+def test_gap_with_a_numeral_needs_no_search():
+    readings = [create_reading("YEARS"), create_reading("15", 250), create_reading("OLD", 300)]
+
+    assert propose_gap_boxes(readings) == []

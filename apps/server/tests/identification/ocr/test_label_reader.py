@@ -1,8 +1,10 @@
 import numpy as np
 import pytest
-from PIL import Image
+from PIL import Image, ImageDraw, ImageFont
 
+from identification.ocr.detector import TextDetector
 from identification.ocr.passes import PASSES
+from identification.ocr.text_box import TextBox
 from identification.photo import decode_photo
 from identification.services import get_ocr_worker
 from tests.images import draw_arched_text, draw_label, encode_image
@@ -16,6 +18,30 @@ def read_passes(image):
 
 def get_texts(lines):
     return [line.text.replace(" ", "") for line in lines]
+
+
+def stub_detector(monkeypatch, *line_spans):
+    """Detect only the `(left, right, center_y, thickness)` spans; return the searched regions."""
+    regions = []
+
+    def detect_boxes(self, photo, region, pixel_count, vertical_stretch):
+        regions.append(region)
+        return [
+            TextBox(np.linspace((left, center_y), (right, center_y), 17), thickness)
+            for left, right, center_y, thickness in line_spans
+        ]
+
+    monkeypatch.setattr(TextDetector, "detect_boxes", detect_boxes)
+    return regions
+
+
+def draw_words(*words):
+    """Draw each `(text, center_x, font size)` on one line, at a y of 300."""
+    image = Image.new("RGB", (600, 600), "white")
+    for text, center_x, font_size in words:
+        font = ImageFont.load_default(font_size)
+        ImageDraw.Draw(image).text((center_x, 300), text, "black", font, anchor="mm")
+    return image
 
 
 def test_first_pass_reads_a_clear_label_from_top_to_bottom():
@@ -71,3 +97,43 @@ def test_small_label_in_a_busy_scene_is_read():
 
 def test_blank_photo_has_no_lines():
     assert not any(read_passes(Image.new("RGB", (64, 64))))
+
+
+def test_first_pass_enlarges_a_label_with_few_lines(monkeypatch):
+    regions = stub_detector(monkeypatch, (220, 380, 300, 40))
+
+    next(read_passes(draw_words(("ARDBEG", 300, 36))))
+
+    assert len(regions) == 2
+
+
+def test_first_pass_stops_searching_when_its_budget_is_spent(monkeypatch):
+    regions = stub_detector(monkeypatch, *((0, 600, y, 20) for y in range(10, 600, 30)))
+
+    next(read_passes(draw_words()))
+
+    assert len(regions) == 1
+
+
+def test_lines_beyond_the_first_budget_are_read_by_later_passes():
+    texts = [f"SINGLE MALT WHISKY FROM CASK {number}" for number in range(101, 117)]
+
+    first_lines, *_, last_lines = read_passes(draw_label([(text, 28) for text in texts]))
+
+    assert len(first_lines) < len(texts)
+    assert get_texts(last_lines) == [text.replace(" ", "") for text in texts]
+
+
+def test_undetected_numeral_between_two_words_is_read(monkeypatch):
+    stub_detector(monkeypatch, (165, 255, 300, 32), (345, 410, 300, 32))
+    image = draw_words(("YEARS", 210, 26), ("15", 300, 70), ("OLD", 377, 26))
+
+    assert sorted(get_texts(next(read_passes(image)))) == ["15", "OLD", "YEARS"]
+
+
+def test_letters_that_the_detector_cut_off_are_read_by_the_last_pass(monkeypatch):
+    stub_detector(monkeypatch, (208, 440, 300, 60))
+
+    first_lines, *_, last_lines = read_passes(draw_words(("BOWMORE", 300, 50)))
+
+    assert (get_texts(first_lines), get_texts(last_lines)) == (["OWMORE"], ["BOWMORE"])
