@@ -15,6 +15,9 @@ class Brand(models.Model):
     distillery = models.TextField(blank=True, help_text="Parent brand that the label also names.")
     region = models.TextField(blank=True)
     country = models.TextField(blank=True)
+    phrases = ArrayField(
+        models.TextField(), default=list, help_text="Mottos and signatures on many of its labels."
+    )
 
     def __str__(self) -> str:
         return self.name
@@ -31,6 +34,7 @@ class Bottling(models.Model):
     brand = models.ForeignKey(Brand, on_delete=models.PROTECT, related_name="bottlings")
     expression = models.TextField(blank=True, help_text="Excludes brand, age and vintage.")
     aliases = ArrayField(models.TextField(), default=list)
+    subtitle = models.TextField(blank=True, help_text="The rest of the name; no part of the id.")
     age_years = models.PositiveSmallIntegerField(null=True)
     vintage = models.PositiveSmallIntegerField(null=True)
     bottler = models.TextField(blank=True, help_text="Empty for an official bottling.")

@@ -22,10 +22,10 @@ from catalog.models import (
 )
 from catalog.text import compact_text
 
-BRAND_COLUMNS = ("name", "aliases", "distillery", "region", "country")
+BRAND_COLUMNS = ("name", "aliases", "distillery", "region", "country", "phrases")
 BOTTLING_COLUMNS = (
     *("brand", "expression", "age", "vintage", "bottler", "edition"),
-    *("cask", "abv", "volume_ml", "prior", "aliases"),
+    *("cask", "abv", "volume_ml", "prior", "aliases", "subtitle"),
 )
 
 
@@ -67,7 +67,7 @@ def read_starter_data(directory: Path = DATA_DIRECTORY) -> StarterData:
 
 
 def _build_brand(row: DataRow) -> Brand:
-    return Brand(**{**row.cells, "aliases": row.get_list("aliases")})
+    return Brand(**{**row.cells, **{name: row.get_list(name) for name in ("aliases", "phrases")}})
 
 
 def _find_duplicate_names(rows: list[DataRow]) -> Iterator[str]:
@@ -105,6 +105,7 @@ def _build_bottling(row: DataRow, brands: dict[str, Brand], bottler_names: set[s
         brand=brands[cells["brand"]],
         expression=cells["expression"],
         aliases=row.get_list("aliases"),
+        subtitle=cells["subtitle"],
         age_years=_parse_integer(row, "age", AGE_RANGE),
         vintage=_parse_integer(row, "vintage", (VINTAGE_RANGE[0], timezone.now().year)),
         bottler=cells["bottler"],

@@ -28,8 +28,8 @@ def build_starter_entry(bottling: Bottling) -> StarterEntry:
     alias_names = [build_name_terms(bottling, alias) for alias in aliases]
     batches = frozenset([identity.batch, *(alias.batch for alias in aliases if alias.batch)])
     names = (identity.terms, *alias_names, *_build_name_without_brand(bottling, identity.terms))
-    cask_terms = build_terms(tokenize_text(bottling.cask), bottling.brand.country)
-    allowed_terms = cask_terms.distinctive.union(
+    optional_words = tokenize_text(f"{bottling.cask} {bottling.subtitle}")
+    allowed_terms = build_terms(optional_words, bottling.brand.country).distinctive.union(
         {str(bottling.age_years)}, *(name.distinctive for name in names)
     )
     return StarterEntry(bottling, identity, attributes.bottling_year, batches, names, allowed_terms)

@@ -17,7 +17,7 @@ from identification.matching.index.lexicon import Lexicon
 from identification.matching.index.postings import Postings
 from identification.matching.words import split_name
 
-_TEXT_FIELDS = ("id", "expression", "aliases", "bottler", "edition", "cask")
+_TEXT_FIELDS = ("id", "expression", "aliases", "bottler", "edition", "cask", "subtitle")
 _NUMBER_FIELDS = ("brand_id", "age_years", "vintage", "abv", "volume_ml", "prior")
 # Imported bottlings have this prior. Statistics ignore them, so an import does not shift rankings.
 _RAREST_PRIOR = 1
@@ -129,14 +129,19 @@ def _read_bottlings() -> tuple[tuple[Texts, ...], dict[str, NDArray[np.float64]]
     """Return the text fields by row and the number fields by column, common bottlings first."""
     texts: list[Texts] = []
     numbers = array("d")
-    subtitles = {
-        r.cells["id"]: r.cells["subtitle"]
-        for r in read_data_rows(DATA_DIRECTORY, "subtitles.csv", ("id", "subtitle"))
-    }
     rows = Bottling.objects.order_by("-prior", "id").values_list(*_TEXT_FIELDS, *_NUMBER_FIELDS)
-    for catalog_id, expression, aliases, bottler, edition, cask, *values in rows.iterator():
+    for (
+        catalog_id,
+        expression,
+        aliases,
+        bottler,
+        edition,
+        cask,
+        subtitle,
+        *values,
+    ) in rows.iterator():
         names = (intern(expression), tuple(aliases), intern(bottler), intern(edition), intern(cask))
-        texts.append((catalog_id, *names, subtitles.get(catalog_id, "")))
+        texts.append((catalog_id, *names, subtitle))
         numbers.extend([value or 0 for value in values])
     columns = np.asarray(numbers).reshape(-1, len(_NUMBER_FIELDS)).T
     return tuple(texts), dict(zip(_NUMBER_FIELDS, columns, strict=True))
@@ -144,10 +149,6 @@ def _read_bottlings() -> tuple[tuple[Texts, ...], dict[str, NDArray[np.float64]]
 
 def _read_brands() -> tuple[list[int], list[BrandEntry]]:
     brands = list(Brand.objects.order_by("id"))
-    phrases = {
-        r.cells["brand"]: r.get_list("phrases")
-        for r in read_data_rows(DATA_DIRECTORY, "brand-phrases.csv", ("brand", "phrases"))
-    }
     return [brand.pk for brand in brands], [
         BrandEntry(
             brand.name,
@@ -155,7 +156,7 @@ def _read_brands() -> tuple[list[int], list[BrandEntry]]:
             brand.distillery,
             brand.region,
             brand.country,
-            tuple(phrases.get(brand.name, ())),
+            tuple(brand.phrases),
         )
         for brand in brands
     ]

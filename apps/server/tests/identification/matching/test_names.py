@@ -166,3 +166,19 @@ def test_glenlivet_suffix_without_an_alias_is_not_the_brand(scan_label):
     create_bottling(create_brand("Dailuaine", region="Speyside"), age_years=16)
     matches = scan_label("DAILUAINE-GLENLIVET", "12 YEARS OLD", "SCOTCH WHISKY").matches
     assert "Glenlivet" not in [match.distillery for match in matches]
+
+
+@pytest.fixture
+def glenrothes(catalog):
+    brand = create_brand("Glenrothes", phrases=["Reverence for Time"])
+    create_bottling(brand, age_years=12, subtitle="Soleo Collection", prior=4)
+
+
+def test_subtitle_is_given_as_the_bottling(glenrothes, find_best_match):
+    assert find_best_match("GLENROTHES", "12 YEARS OLD").bottling == "Soleo Collection"
+
+
+@pytest.mark.parametrize("text", ["SOLEO COLLECTION", "REVERENCE FOR TIME"])
+def test_subtitle_or_motto_is_no_other_name(glenrothes, find_best_match, text):
+    match = find_best_match("GLENROTHES", text, "12 YEARS OLD", "SCOTCH WHISKY")
+    assert (match.catalog_id, match.confidence >= 0.8) == ("glenrothes-12-year-old", True)
