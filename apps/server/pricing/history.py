@@ -1,7 +1,7 @@
 """Monthly median prices, computed on arrays because a bottling can have thousands of sales."""
 
 from collections.abc import Sequence
-from typing import NamedTuple
+from typing import NamedTuple, TypedDict
 
 import numpy as np
 from django.db.models import Aggregate, BinaryField, Count, QuerySet
@@ -29,10 +29,10 @@ class SaleGroup(NamedTuple):
     packed_sales: bytes
 
 
-class PricePoint(NamedTuple):
+class PricePoint(TypedDict):
     month: str
     median: int
-    sale_count: int
+    count: int
 
 
 def group_sales(sales: QuerySet[AuctionSale]) -> list[SaleGroup]:
@@ -56,7 +56,9 @@ def build_history(groups: Sequence[SaleGroup], converter: MoneyConverter) -> lis
     starts = np.cumsum(counts) - counts
     middle_pairs = order[np.column_stack((starts + (counts - 1) // 2, starts + counts // 2))]
     return [
-        PricePoint(month, compute_median(map(converter.convert_amount, *pair)), count)
+        PricePoint(
+            month=month, median=compute_median(map(converter.convert_amount, *pair)), count=count
+        )
         for month, count, *pair in zip(
             distinct_months.astype(str).tolist(),
             counts.tolist(),

@@ -15,8 +15,8 @@ class ValuationQuerySerializer(serializers.Serializer[Any]):
         return currency.upper()
 
 
-class SaleListSerializer(serializers.ListSerializer[Any]):
-    """Passes the sales through: `auction_summary.Sale` already has the fields declared below."""
+class DictListSerializer(serializers.ListSerializer[Any]):
+    """For long lists of dictionaries that already have the child serializer's fields."""
 
     def to_representation(self, data: Any) -> list[Any]:
         return list(data)
@@ -29,7 +29,7 @@ class SaleSerializer(serializers.Serializer[Any]):
     url = serializers.URLField(allow_null=True)
 
     class Meta:
-        list_serializer_class = SaleListSerializer
+        list_serializer_class = DictListSerializer
 
 
 class RetailSourceSerializer(serializers.Serializer[Any]):
@@ -42,7 +42,10 @@ class RetailSourceSerializer(serializers.Serializer[Any]):
 class PricePointSerializer(serializers.Serializer[Any]):
     month = serializers.CharField(help_text="YYYY-MM")
     median = serializers.IntegerField()
-    count = serializers.IntegerField(source="sale_count")
+    count = serializers.IntegerField()
+
+    class Meta:
+        list_serializer_class = DictListSerializer
 
 
 class ExchangeRatesSerializer(serializers.Serializer[Any]):

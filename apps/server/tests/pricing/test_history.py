@@ -43,6 +43,6 @@ def test_history_has_the_median_of_each_months_converted_sales(sales, target_cur
         amount = converter.convert_amount(sale["hammer"], sale["currency"])
         amounts_by_month[f"{sale['sold_at']:%Y-%m}"].append(amount)
     assert history == [
-        (month, compute_median(amounts), len(amounts))
+        {"month": month, "median": compute_median(amounts), "count": len(amounts)}
         for month, amounts in sorted(amounts_by_month.items())
     ]
