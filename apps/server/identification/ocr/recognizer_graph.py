@@ -24,11 +24,10 @@ def load_recognizer_graph() -> tuple[ModelGraph, list[str]]:
 
 
 def _is_label_character(character: str) -> bool:
-    if character < FIRST_CJK_CHARACTER:
-        return character <= LAST_LATIN_CHARACTER or character in PUNCTUATION
-    return any(character.encode(encoding, errors="ignore") for encoding in CJK_ENCODINGS) and (
-        character.isalnum() or character in PUNCTUATION
-    )
+    if character <= LAST_LATIN_CHARACTER or character in PUNCTUATION:
+        return True
+    is_common = any(character.encode(encoding, errors="ignore") for encoding in CJK_ENCODINGS)
+    return is_common and character >= FIRST_CJK_CHARACTER and character.isalnum()
 
 
 def _select_classes(graph: ModelGraph, indexes: list[int]) -> None:

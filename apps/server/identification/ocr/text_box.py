@@ -23,6 +23,7 @@ MAX_CURVED_THICKNESS_RATIO = 0.9
 CURVE_POINT_COUNT = 17
 MAX_THICKNESS_RATIO = 2.5
 MIN_LINE_OVERLAP = 0.4
+# The greatest distance between the samples of a strip, in photo pixels.
 MAX_SAMPLE_SPACING = 1.25
 
 
