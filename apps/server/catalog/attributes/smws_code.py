@@ -9,7 +9,7 @@ from catalog.data_files import DATA_DIRECTORY, read_data_rows
 SMWS_BOTTLER = "Scotch Malt Whisky Society"
 SMWS_COLUMNS = ("code", "brand")
 
-_SOCIETY_PATTERN = re.compile(r"smws|malt\s*whisky\s*society|society\s*(?:single\s*)?cask|outturn")
+_SOCIETY_PATTERN = re.compile(r"smws|malt\s*whisky\s*society|society\s*(?:single\s*)?cask")
 _CODE_PATTERN = re.compile(
     r"(?:(?:cask\s*)?no[.:]*\s*|#|(?<![a-z\d.]))(?P<code>(?:[a-z]{1,2})?\d{1,3}\.\d{1,3})"
     r"(?!\d|\.\d| *(?:%|°|vol|abv|proof|c?l\b|lit))"
@@ -17,10 +17,12 @@ _CODE_PATTERN = re.compile(
 
 
 def extract_smws_code(text: WorkingText) -> str | None:
-    if not _SOCIETY_PATTERN.search(text.folded):
+    is_society_named = _SOCIETY_PATTERN.search(text.folded)
+    if not (is_society_named or "outturn" in text.folded):
         return None
     match = _CODE_PATTERN.search(text.folded)
-    if match is None:
+    # Other bottlers also print an outturn, so that word needs a code of a known distillery.
+    if match is None or not (is_society_named or get_smws_brand_name(match["code"].upper())):
         return None
     text.consume_match(match, "smws_code")
     return match["code"].upper()

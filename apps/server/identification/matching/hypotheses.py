@@ -12,9 +12,9 @@ from identification.matching.as_read import (
 from identification.matching.details import complete_entry
 from identification.matching.features import expression, numbers, release
 from identification.matching.features.brand import compare_brand
-from identification.matching.features.candidate import Candidate, create_candidate
+from identification.matching.features.candidate import create_candidate
 from identification.matching.features.reading import rate_reading
-from identification.matching.features.siblings import compare_siblings, is_core_bottling
+from identification.matching.features.siblings import Sibling, compare_siblings, is_core_bottling
 from identification.matching.index.entry import Entry
 from identification.matching.label.label import Label
 from identification.matching.label.label_text import SCATTERED_NAME_FACTOR
@@ -74,10 +74,9 @@ def _create_catalog_hypotheses(label: Label, entries: list[Entry]) -> Iterator[H
         siblings = [
             _compare_entry(label, entry, brand_words) for entry in entries if entry.brand is brand
         ]
-        for candidate, own_features in siblings:
-            features = brand_features | own_features
-            features |= compare_siblings(candidate, own_features, siblings)
-            entry = candidate.entry
+        for sibling, sibling_features in zip(siblings, compare_siblings(siblings), strict=True):
+            features = brand_features | sibling.features | sibling_features
+            entry = sibling.candidate.entry
             is_contradicted = "contradiction" in features
             if "other_size" in features:
                 # The catalog still names the whisky, but its id would give another size's price.
@@ -88,9 +87,7 @@ def _create_catalog_hypotheses(label: Label, entries: list[Entry]) -> Iterator[H
             yield Hypothesis(entry if is_contradicted else complete_entry(label, entry), features)
 
 
-def _compare_entry(
-    label: Label, entry: Entry, brand_words: set[Word]
-) -> tuple[Candidate, Features]:
+def _compare_entry(label: Label, entry: Entry, brand_words: set[Word]) -> Sibling:
     candidate = create_candidate(label, entry, brand_words)
     features = {"prior": entry.prior - MIDDLE_PRIOR, "share_of_brand": entry.share_of_brand}
     for compare in COMPARISONS:
@@ -99,7 +96,7 @@ def _compare_entry(
         # Only the prior speaks for this entry, so unread or unexplained text weighs more.
         features["guess_from_sparse_text"] = 1 - label.completeness
         features["guess_beside_name"] = features["unexplained_name"]
-    return candidate, features
+    return Sibling(candidate, features)
 
 
 def _create_unlisted_hypotheses(

@@ -4,7 +4,7 @@ import re
 from functools import lru_cache
 
 from catalog.text import clean_text, find_tokens, fold_text
-from identification.matching.vocabulary import BOILERPLATE_WORDS
+from identification.matching.vocabulary import BOILERPLATE_WORDS, FREQUENT_WORDS
 
 _NUMBER_OR_LETTERS_PATTERN = re.compile(r"\d+(?:\.\d+)*|[^\d.]+")
 _FOUNDING_YEAR_PATTERN = re.compile(r"1[5-8]\d\d")
@@ -37,6 +37,11 @@ def is_distinctive_name(name: str) -> bool:
         word not in BOILERPLATE_WORDS and not _FOUNDING_YEAR_PATTERN.fullmatch(word)
         for word in split_name(name)
     )
+
+
+def is_frequent_fragment(word: str) -> bool:
+    """Return True for "NGLE" or "HISK", which is part of a word that most labels print."""
+    return any(word in frequent_word for frequent_word in FREQUENT_WORDS)
 
 
 def is_number(word: str) -> bool:

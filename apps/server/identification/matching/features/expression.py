@@ -3,7 +3,7 @@ from identification.matching.index.lexicon import MIN_NAME_WEIGHT
 from identification.matching.label.label_text import SCATTERED_NAME_FACTOR
 from identification.matching.label.names import DISTINCTIVE_LETTER_COUNT
 from identification.matching.log_linear import Features
-from identification.matching.words import split_name
+from identification.matching.words import is_distinctive_name, split_name
 
 MAX_EXPRESSION_WEIGHT = 1.5
 MAX_UNEXPLAINED_SALIENCE = 1.5
@@ -27,6 +27,9 @@ def compare_expression(candidate: Candidate) -> Features:
     if entry.expression:
         own_weight = min(sum(map(lexicon.get_weight, split_name(entry.expression))), 1)
         unread_share = max(1 - evidence.quality / SCATTERED_NAME_FACTOR, 0)
+        features["expression_generic"] = evidence.quality * (
+            not is_distinctive_name(entry.expression)
+        )
         features["expression_complete"] = evidence.quality**4
         features["expression_unread"] = unread_share * own_weight
         features["expression_absent"] = unread_share * label.completeness

@@ -5,6 +5,7 @@ from identification.matching.features.candidate import Candidate
 from identification.matching.label.label import Label
 from identification.matching.label.numbers import Number, get_strength
 from identification.matching.log_linear import Features
+from identification.matching.words import is_distinctive_name
 
 ABV_TOLERANCE = 0.11
 FAR_ABV_DIFFERENCE = 5
@@ -48,14 +49,19 @@ def compare_vintage(candidate: Candidate) -> Features:
         return {"vintage_equal": agreement}
     others = _find_other_numbers(candidate, label.facts.vintages, entry.vintage)
     conflict = max((vintage.strength for vintage in others), default=0)
+    if entry.expression and not (entry.vintage or entry.age_years):
+        # A named release without an age may print a distillation year that the catalog omits.
+        name_quality = candidate.expression.evidence.quality * is_distinctive_name(entry.expression)
+        return {
+            "vintage_unexpected": conflict * (1 - name_quality),
+            "vintage_beside_name": conflict * name_quality,
+        }
     features: Features = (
         {"vintage_conflict": conflict, "vintage_unread": 1}
         if entry.vintage
         else {"vintage_unexpected": conflict}
     )
-    # A named release without an age may print a distillation year that the catalog omits.
-    is_named_release = entry.expression and not (entry.vintage or entry.age_years)
-    if not is_named_release and any(vintage.is_firm for vintage in others):
+    if any(vintage.is_firm for vintage in others):
         features["contradiction"] = 1
     return features
 

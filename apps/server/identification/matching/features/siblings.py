@@ -1,7 +1,8 @@
 """Compares a candidate with the other candidates of its brand."""
 
-from collections import Counter
-from collections.abc import Sequence
+from collections import Counter, defaultdict
+from collections.abc import Iterator, Sequence
+from typing import NamedTuple
 
 from identification.matching.features.candidate import Candidate
 from identification.matching.features.release import SINGLE_CASK_WORDS
@@ -16,52 +17,47 @@ MIN_GRAIN_CONFLICT = 0.5
 CORE_RANGE_PRIOR = 4
 
 
-def compare_siblings(
-    candidate: Candidate, features: Features, siblings: Sequence[tuple[Candidate, Features]]
-) -> Features:
-    entry = candidate.entry
-    editions = [
-        (other.entry, other_features)
-        for other, other_features in siblings
-        if get_release(other.entry) == get_release(entry)
-    ]
-    has_standard_release = any(_is_standard_release_of(other.entry, entry) for other, _ in siblings)
-    is_edition_read = any(
-        "edition_equal" in other_features and "contradiction" not in other_features
-        for _, other_features in editions
-    )
-    is_core_range = any(is_core_bottling(other) for other, _ in editions)
-    return {
-        "cask_details_unexpected": is_core_range and candidate.label.has_cask_details,
-        "variant_unread": bool(
-            entry.edition and has_standard_release and VARIANT_EVIDENCE.isdisjoint(features)
-        ),
-        "sibling_edition_read": is_edition_read and "edition_equal" not in features,
-        "sibling_grain_read": features.get("grain_conflict", 0) >= MIN_GRAIN_CONFLICT
-        and any(
-            "grain_conflict" not in other_features and "contradiction" not in other_features
-            for _, other_features in siblings
-        ),
-        "sibling_age_read": not entry.age_years
-        and any(
-            other.entry.expression == entry.expression and "age_equal" in other_features
-            for other, other_features in siblings
-        ),
-        "sibling_expression_read": max(
-            (
-                other_features["expression_prominence"] * other.expression.evidence.quality
-                for other, other_features in siblings
-                if other.expression.evidence.is_phrase
-                and is_distinctive_name(other.expression.name)
-                and not candidate.explained_words.issuperset(other.expression.evidence.words)
-            ),
-            default=0,
-        ),
-        "sibling_name_read": any(
-            _extends_name(other, candidate) and "contradiction" not in other_features
-            for other, other_features in siblings
-        ),
+class Sibling(NamedTuple):
+    candidate: Candidate
+    features: Features
+
+
+def compare_siblings(siblings: Sequence[Sibling]) -> Iterator[Features]:
+    """Yield the features of each of `siblings`, which are the candidates of one brand."""
+    editions_by_release = defaultdict(list)
+    for sibling in siblings:
+        editions_by_release[get_release(sibling.candidate.entry)].append(sibling)
+    named = [sibling for sibling in siblings if sibling.candidate.expression.evidence.is_phrase]
+    aged_expressions = {s.candidate.entry.expression for s in siblings if "age_equal" in s.features}
+    standard_names = {
+        name for sibling in siblings for name in _list_standard_names(sibling.candidate.entry)
     }
+    has_fitting_grain = any(
+        {"grain_conflict", "contradiction"}.isdisjoint(sibling.features) for sibling in siblings
+    )
+    for candidate, features in siblings:
+        entry = candidate.entry
+        editions = editions_by_release[get_release(entry)]
+        is_edition_read = any(
+            "edition_equal" in other.features and "contradiction" not in other.features
+            for other in editions
+        )
+        yield {
+            "cask_details_unexpected": candidate.label.has_cask_details
+            and any(is_core_bottling(other.candidate.entry) for other in editions),
+            "variant_unread": bool(entry.edition)
+            and get_release(entry) in standard_names
+            and VARIANT_EVIDENCE.isdisjoint(features),
+            "sibling_edition_read": is_edition_read and "edition_equal" not in features,
+            "sibling_grain_read": has_fitting_grain
+            and features.get("grain_conflict", 0) >= MIN_GRAIN_CONFLICT,
+            "sibling_age_read": not entry.age_years and entry.expression in aged_expressions,
+            "sibling_expression_read": _rate_other_expressions(candidate, named),
+            "sibling_name_read": any(
+                _extends_name(other.candidate, candidate) and "contradiction" not in other.features
+                for other in named
+            ),
+        }
 
 
 def is_core_bottling(entry: Entry) -> bool:
@@ -69,18 +65,27 @@ def is_core_bottling(entry: Entry) -> bool:
     return entry.prior >= CORE_RANGE_PRIOR and not is_single_cask
 
 
-def get_release(entry: Entry) -> tuple[object, ...]:
-    return entry.brand.name, entry.expression, entry.age_years, entry.vintage, entry.bottler
+def get_release(entry: Entry, expression: str | None = None) -> tuple[object, ...]:
+    """Return what all eras, batches and sizes of `entry` share, optionally under another name."""
+    name = entry.expression if expression is None else expression
+    return entry.brand.name, name, entry.age_years, entry.vintage, entry.bottler
 
 
-def _is_standard_release_of(other: Entry, entry: Entry) -> bool:
+def _list_standard_names(entry: Entry) -> list[tuple[object, ...]]:
     """GlenDronach 15, with the alias "Revival", is the standard release of an earlier Revival."""
-    return (
-        not other.edition
-        and entry.expression in (other.expression, *other.aliases)
-        and (other.age_years, other.vintage, other.bottler)
-        == (entry.age_years, entry.vintage, entry.bottler)
-    )
+    names = () if entry.edition else (entry.expression, *entry.aliases)
+    return [get_release(entry, name) for name in names]
+
+
+def _rate_other_expressions(candidate: Candidate, named: Sequence[Sibling]) -> float:
+    """Rate a sibling's name on a label that lacks the candidate's own, whatever its age is."""
+    strengths = [
+        features["expression_prominence"] * other.expression.evidence.quality
+        for other, features in named
+        if is_distinctive_name(other.expression.name)
+        and not candidate.explained_words.issuperset(other.expression.evidence.words)
+    ]
+    return (1 - candidate.expression.evidence.quality) * max(strengths, default=0)
 
 
 def _extends_name(other: Candidate, candidate: Candidate) -> bool:

@@ -54,6 +54,7 @@ class Lexicon:
             if len(word) >= MIN_FUZZY_LENGTH and word.isalpha()
         )
         self._names = sorted(self._words_by_name)
+        self._weights: dict[str, float] = {}
         self._trigram_counts = Counter(
             trigram for word in self._fuzzy_words for trigram in set(_split_trigrams(word))
         )
@@ -74,6 +75,12 @@ class Lexicon:
 
     def get_weight(self, word: str) -> float:
         """Return 0 to 1: how unlikely a label is to show `word` other than in the whisky's name."""
+        weight = self._weights.get(word) or self._compute_weight(word)
+        if word in self._words:
+            self._weights[word] = weight
+        return weight
+
+    def _compute_weight(self, word: str) -> float:
         if word in BOILERPLATE_WORDS:
             return BOILERPLATE_WEIGHT
         if word in OPTIONAL_WORDS:

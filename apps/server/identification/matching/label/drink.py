@@ -86,7 +86,9 @@ def _rate_prominence(line: Line) -> float:
 
 
 def _spell_word(word: Word) -> str:
-    return word.text if word.quality >= MIN_DRINK_WORD_QUALITY else word.spelling.source
+    is_sure = word.quality >= MIN_DRINK_WORD_QUALITY
+    is_category_line = len(word.line.words) == 1 and word.text in NEVER_WHISKY_DRINKS
+    return word.text if is_sure or is_category_line else word.spelling.source
 
 
 def _precedes_cask_word(word: Word) -> bool:

@@ -1,6 +1,7 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cached_property
 
 from identification.matching.index.catalog_index import CatalogIndex
 from identification.matching.index.entry import BrandEntry
@@ -45,25 +46,25 @@ class Label:
     countries: dict[str, float]
     regions: dict[str, float]
 
-    @property
+    @cached_property
     def completeness(self) -> float:
         """1 if so much text is legible that a printed age or expression would have been read."""
         return min(len(self.text.words) / FULLY_READ_WORD_COUNT, 1)
 
-    @property
+    @cached_property
     def has_clear_brand(self) -> bool:
         return bool(self.brands) and self.brands[0].strength >= CLEAR_BRAND_STRENGTH
 
-    @property
+    @cached_property
     def is_single_cask(self) -> bool:
         return self.text.find_reading("singlecask").quality >= MIN_SINGLE_CASK_QUALITY
 
-    @property
+    @cached_property
     def is_rye(self) -> bool:
         qualities = [self.text.find_reading(phrase).quality for phrase in RYE_PHRASES]
         return max(qualities) >= MIN_RYE_QUALITY and not self.text.find_reading("bourbon").quality
 
-    @property
+    @cached_property
     def has_cask_details(self) -> bool:
         """Whether it prints a full date or a bottle count, as no core range's front label does."""
         return any(_CASK_DETAIL_PATTERN.search(line.text) for line in self.text.lines)

@@ -31,6 +31,7 @@ class LabelText:
         self.words = [word for line in self.lines for word in line.words]
         self.readings = collect_readings(self.lines, lexicon)
         self._evidence_by_name: dict[str, Evidence] = {}
+        self._occurrences_by_name: dict[str, set[Word]] = {}
         sourced_words = {(word.line, word.start): word for word in self.words}.values()
         self._word_by_letter = [word for word in sourced_words for _ in word.spelling.source]
         self._letters = "".join(word.spelling.source for word in sourced_words)
@@ -53,6 +54,11 @@ class LabelText:
 
     def find_occurrences(self, name: str) -> set[Word]:
         """Return every word that `name` accounts for, also where the label repeats it."""
+        if name not in self._occurrences_by_name:
+            self._occurrences_by_name[name] = self._collect_occurrences(name)
+        return self._occurrences_by_name[name]
+
+    def _collect_occurrences(self, name: str) -> set[Word]:
         words, evidence = split_name(name), self.find_name(name)
         return {
             word
@@ -79,6 +85,8 @@ class LabelText:
         return create_evidence(rate_similarity(words, compact_name, alignment.score / 100), words)
 
     def _find_scattered_words(self, words: tuple[str, ...]) -> Evidence:
+        if self.readings.keys().isdisjoint(words):
+            return NO_EVIDENCE
         # One printed word supports only one word of a name such as "Triple Triple".
         readings = [
             NO_EVIDENCE if word in words[:index] else self.find_reading(word)

@@ -11,19 +11,20 @@ from identification.matching.index.entry import BottlerEntry, BrandEntry
 from identification.matching.index.postings import Postings
 from identification.matching.label.facts import LabelFacts
 from identification.matching.label.label_text import LabelText
-from identification.matching.label.lines import Word
+from identification.matching.label.lines import Line, Word
 from identification.matching.label.readings import Evidence, create_evidence
 from identification.matching.vocabulary import BOILERPLATE_WORDS, KNOWN_WORDS
-from identification.matching.words import split_name
+from identification.matching.words import is_frequent_fragment, split_name
 
 MAX_BRAND_COUNT = 5
 MIN_BRAND_QUALITY = 0.25
 MIN_PARTIAL_DISTINCTIVENESS = 0.45
 MIN_SUFFIXED_QUALITY = 0.8
 MIN_BOTTLER_QUALITY = 0.6
-MIN_ORDINARY_NAME_QUALITY = 0.8
-MIN_OWN_WORD_SIMILARITY = 70
+MIN_ORDINARY_NAME_QUALITY = 0.75
+MIN_OWN_WORD_SIMILARITY = 76
 MIN_FRAGMENT_LENGTH = 3
+MAX_FRAGMENT_LENGTH = 12
 MIN_FRAGMENT_COVERAGE = 0.6
 FIRM_BOTTLER_STRENGTH = 0.6
 # Names with fewer distinctive letters also occur in prose and OCR noise.
@@ -145,28 +146,42 @@ def _read_named_bottler(text: LabelText, bottlers: list[BottlerEntry]) -> Bottle
 def _read_fragmented_bottler(text: LabelText, index: CatalogIndex) -> BottlerReading | None:
     """Find a curved logo that OCR broke into lines, such as "ATORY", "SIGN" and "VINTAGE"."""
     fragments = {
-        letters: line
+        fragment: line
         for line in text.lines
-        if len(letters := "".join(word.spelling.source for word in line.words))
-        >= MIN_FRAGMENT_LENGTH
-        and BOILERPLATE_WORDS.isdisjoint((letters, line.words[0].text))
+        if line.words[0].text not in BOILERPLATE_WORDS
+        for letters in ["".join(word.spelling.source for word in line.words)]
+        # The letter at a break is often misread.
+        for fragment in (letters, letters[:-1], letters[1:])
+        if MIN_FRAGMENT_LENGTH <= len(fragment) <= MAX_FRAGMENT_LENGTH
+        and not is_frequent_fragment(fragment)
     }
     for bottler in index.bottlers:
         for name in (bottler.name, *bottler.aliases):
             letters = "".join(split_name(name))
-            found = [item for item in fragments if item in letters]
+            found = [fragment for fragment in fragments if fragment in letters]
+            if len(found) < 2:
+                continue
+            lines = list(dict.fromkeys(fragments[fragment] for fragment in found))
             covered = {letters.index(item) + i for item in found for i in range(len(item))}
-            has_broken_word = any(item not in text.lexicon for item in found)
             if (
-                len(found) > 1
-                and has_broken_word
+                len(lines) > 1
                 and len(covered) >= MIN_FRAGMENT_COVERAGE * len(letters)
                 and len(covered) >= DISTINCTIVE_LETTER_COUNT
+                and any(_is_broken_word(item, fragments[item], name) for item in found)
             ):
-                words = tuple(word for item in found for word in fragments[item].words)
+                words = tuple(word for line in lines for word in line.words)
                 evidence = create_evidence(len(covered) / len(letters), words)
                 return BottlerReading(bottler.name, "", (name,), evidence, evidence.quality)
     return None
+
+
+def _is_broken_word(fragment: str, line: Line, name: str) -> bool:
+    is_unknown = any(word.quality < 1 for word in line.words)
+    return is_unknown and any(fragment in word for word in _get_own_words(name))
+
+
+def _get_own_words(name: str) -> list[str]:
+    return [word for word in split_name(name) if word not in KNOWN_WORDS]
 
 
 def _is_bottler_evidence(name: str, evidence: Evidence) -> bool:
@@ -181,13 +196,14 @@ def _is_bottler_evidence(name: str, evidence: Evidence) -> bool:
 
 def _has_own_words(name: str, evidence: Evidence) -> bool:
     """Return whether the part of `name` that other labels lack was read: "Asta", not "Morris"."""
-    own_words = [word for word in split_name(name) if word not in KNOWN_WORDS]
+    own_words = _get_own_words(name)
     if not own_words or all(word.text in KNOWN_WORDS for word in evidence.words):
         return len(evidence.words) > 1 and evidence.quality > MIN_ORDINARY_NAME_QUALITY
     sources = [word.spelling.source for word in evidence.words]
     letters = "".join(sources)
     if sum(map(len, own_words)) < DISTINCTIVE_LETTER_COUNT:
-        return "".join(own_words) in letters and len(sources) <= len(split_name(name))
+        is_whole = letters == "".join(split_name(name)) or set(own_words).issubset(sources)
+        return is_whole and len(sources) <= len(split_name(name))
     return all(
         fuzz.partial_ratio(word, letters) >= MIN_OWN_WORD_SIMILARITY
         for word in own_words

@@ -30,7 +30,7 @@ _MONTH_NAMES = ("jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "
 _NUMERIC_MONTH_PATTERN = re.compile(r"(?<!\d)(0?[1-9]|1[0-2])[./-]\d{4}")
 _YEAR_PATTERN = re.compile(r"19[3-9][0-9]|20[0-9][0-9]")
 # "AGED" or an ornament can be read as digits that join the age: "A01012 YEARS".
-_GARBLED_AGE_PATTERN = re.compile(r"\d([1-5]\d) ?years", re.IGNORECASE)
+_GARBLED_AGE_PATTERN = re.compile(r"\d([1-5]\d) ?(?:.ears|y.ars|ye.rs|yea.s)", re.IGNORECASE)
 # "No. 7", "20th", "46%", "#18" and "01" are not ages.
 _OTHER_NUMBER_WORDS = frozenset({"no", "n", "th"})
 _OTHER_NUMBER_PATTERN = re.compile(r"[%#]|^0")

@@ -16,11 +16,10 @@ from identification.matching.vocabulary import (
     BOILERPLATE_WORDS,
     CASK_TYPE_WORDS,
     COMPANY_WORDS,
-    FREQUENT_WORDS,
     STATEMENT_OPENERS,
     STOCK_PHRASES,
 )
-from identification.matching.words import is_number
+from identification.matching.words import is_frequent_fragment, is_number
 
 WEIGHTS_PATH = Path(__file__).with_name("salience_weights.json")
 WEIGHTS = read_weights(WEIGHTS_PATH)
@@ -126,5 +125,5 @@ def _is_name_word(word: Word) -> bool:
         and not is_number(word.text)
         and word.text.isascii()
         and len(word.text) >= 3
-        and not any(word.text in frequent_word for frequent_word in FREQUENT_WORDS)
+        and not is_frequent_fragment(word.text)
     )

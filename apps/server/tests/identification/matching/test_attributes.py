@@ -154,3 +154,16 @@ def test_era_with_the_standard_release_alias_needs_evidence(find_best_match):
     create_bottling("GlenDronach", expression="Revival", age_years=15, edition="pre-2016", prior=2)
     match = find_best_match("GLENDRONACH", "REVIVAL", "AGED 15 YEARS")
     assert match.catalog_id == "glendronach-15-year-old"
+
+
+def test_named_release_keeps_its_id_beside_a_distillation_year(find_best_match):
+    match = find_best_match("ARDBEG", "CORRYVRECKAN", "SCOTCH WHISKY", "DISTILLED 2015")
+    assert match.catalog_id == "ardbeg-corryvreckan"
+
+
+def test_garbled_date_beside_an_outturn_is_no_society_code(find_best_match):
+    assert find_best_match("BOWMORE", "OUTTURN 691 BOTTLES", "Bo006.21").bottler is None
+
+
+def test_fragment_of_whisky_is_no_part_of_a_bottler(find_best_match):
+    assert find_best_match("BOWMORE", "12 YEARS OLD", "VHISKY", "Wat").bottler is None
