@@ -26,6 +26,7 @@ from identification.matching.words import is_number, split_name
 MIN_NUMBER_STRENGTH = 0.3
 MAX_AGE_COUNT = 2
 MIN_UNKNOWN_WORD_CONFIDENCE = 0.95
+MAX_FRAGMENT_LENGTH = 3
 MAX_UNKNOWN_WORD_ODDITY = 0.6
 MIN_LINE_SALIENCE = 0.2
 MIN_ADDITIONAL_SALIENCE = 0.55
@@ -173,6 +174,7 @@ def _select_expression_words(
         if (
             saliences[line] >= min_salience * (CONTINUATION_FACTOR if is_continuation else 1)
             and not is_repeated
+            and (is_continuation or not HEADING_WORDS.issuperset(word.text for word in words))
             and len(selected) < MAX_EXPRESSION_LINE_COUNT
             and len(previous_texts) + len(words) <= MAX_EXPRESSION_WORD_COUNT
         ):
@@ -188,7 +190,11 @@ def _is_same_title(line: Line, other: Line) -> bool:
 
 
 def _is_garbled(label: Label, word: Word) -> bool:
-    if word.quality >= MIN_CORRECTION_QUALITY or is_number(word.text):
+    if is_number(word.text) or word.quality == 1:
+        return False
+    if len(word.spelling.source) <= MAX_FRAGMENT_LENGTH:
+        return len(word.line.words) == 1
+    if word.quality >= MIN_CORRECTION_QUALITY:
         return False
     is_odd = label.text.lexicon.rate_oddity(word.text) > MAX_UNKNOWN_WORD_ODDITY
     return is_odd or word.line.box.confidence < MIN_UNKNOWN_WORD_CONFIDENCE

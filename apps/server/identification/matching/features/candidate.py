@@ -63,9 +63,11 @@ def read_expression(label: Label, entry: Entry) -> ExpressionReading:
     for name in filter(None, (entry.expression, *entry.aliases)):
         # The brand's own name is no evidence for an expression such as "Ardbeg Day".
         own_name = _remove_suffix(name.replace(entry.brand.name, ""))
-        readings.append(
-            ExpressionReading(name, split_name(own_name), label.text.find_name(own_name))
-        )
+        words, evidence = split_name(own_name), label.text.find_name(own_name)
+        # Siblings' aliases share most of their words, so an alias only counts as a whole.
+        is_whole = evidence.is_phrase or all(word in label.text.readings for word in words)
+        if name == entry.expression or is_whole:
+            readings.append(ExpressionReading(name, words, evidence))
     return max(readings, key=lambda item: item.evidence.quality, default=ExpressionReading())
 
 

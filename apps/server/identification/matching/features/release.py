@@ -18,7 +18,12 @@ def compare_bottler(candidate: Candidate) -> Features:
     if label.bottler and label.bottler.name == entry.bottler:
         # A bottler's series spans many distilleries, so it does not stand in for the brand.
         is_other_brand = label.has_clear_brand and not label.get_brand_reading(entry.brand.name)
-        return {"contradiction": 1} if is_other_brand else {"bottler_equal": label.bottler.strength}
+        if is_other_brand:
+            return {"contradiction": 1}
+        return {
+            "bottler_equal": label.bottler.strength,
+            "series_unread": bool(entry.expression) and not candidate.expression.evidence.is_phrase,
+        }
     features: Features = {"bottler_unread": bool(entry.bottler)}
     if bottler := label.find_independent_bottler(entry.brand, candidate.explained_words):
         features["bottler_conflict"] = bottler.strength

@@ -23,6 +23,7 @@ BOTTLE_SIZES_ML = (
     *(20, 30, 40, 50, 100, 180, 200, 250, 350, 375, 500, 700),
     *(1000, 1125, 1140, 1500, 1750, 2000, 3000, 4500),
 )
+LITRE_WORDS = ("litre", "liter")
 SIZE_TOLERANCE = 0.06
 OLD_BRITISH_PROOFS = (65.5, 70, 75, 80)
 OLD_UNITS = ("oz", "ounce", "2/3", "quart", "pint", "gradi", "g.l")
@@ -90,7 +91,9 @@ def _correct_keywords(line: Line) -> str:
     """Return the line's text with misread keywords, such as "VEARS", corrected."""
     text = line.text
     for word in reversed(line.words):
-        if word.text == word.spelling.text and word.text in KNOWN_WORDS:
+        # The parser takes "liter" alone as a size, so a misread "FILTERED" must not become it.
+        is_guessed_size = word.text in LITRE_WORDS and word.quality < 1 and len(line.words) > 2
+        if word.text == word.spelling.text and word.text in KNOWN_WORDS and not is_guessed_size:
             gap = " " if text[word.end : word.end + 1].isalpha() else ""
             text = f"{text[: word.start]}{word.text}{gap}{text[word.end :]}"
     return text

@@ -92,10 +92,7 @@ def read_label(lines: Sequence[TextLine], index: CatalogIndex) -> Label:
         bottler = None
     bottler_words = set(bottler.evidence.words if bottler else ())
     brands = [
-        reading
-        for reading in brands
-        # "Hunter Laing" is not a partial reading of the brand Canadian Hunter.
-        if reading.evidence.is_phrase or bottler_words.isdisjoint(reading.evidence.words)
+        reading for reading in brands if not _is_part_of_bottler(text, reading, bottler_words)
     ]
     whisky_strength = rate_whisky(text)
     main_brand = brands[0] if brands else None
@@ -118,7 +115,17 @@ def read_label(lines: Sequence[TextLine], index: CatalogIndex) -> Label:
 def _is_misread_brand(bottler: BottlerReading, brand: BrandEntry) -> bool:
     """The cut-off "LENSCO" on a Glen Scotia box is not the bottler Glenscoma."""
     letters = "".join(word.spelling.source for word in bottler.evidence.words)
-    return bottler.evidence.quality < 1 and letters in "".join(split_name(brand.name))
+    names = ("".join(split_name(name)) for name in (brand.name, *brand.phrases))
+    return bottler.evidence.quality < 1 and any(letters in name for name in names)
+
+
+def _is_part_of_bottler(text: LabelText, reading: BrandReading, bottler_words: set[Word]) -> bool:
+    """ "Hunter Laing" is no reading of Canadian Hunter, nor "Gordon & MacPhail" of MacPhail's."""
+    if reading.evidence.is_phrase:
+        return (
+            text.find_occurrences(reading.brand.name).union(reading.evidence.words) < bottler_words
+        )
+    return not bottler_words.isdisjoint(reading.evidence.words)
 
 
 def _is_owner(bottler: BottlerReading, brand: BrandEntry) -> bool:

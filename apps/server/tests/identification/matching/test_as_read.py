@@ -1,6 +1,7 @@
 import pytest
 
 from identification.text_line import TextLine
+from tests.factories import create_bottling
 
 
 @pytest.mark.parametrize(
@@ -156,3 +157,9 @@ def test_parent_brand_is_no_second_reading(scan_label):
 def test_sibling_of_the_same_age_does_not_take_another_listed_name(find_best_match):
     match = find_best_match("GLENMORANGIE", "THE QUINTA RUBAN", "10 YEARS OLD", "SCOTCH WHISKY")
     assert (match.expression, match.catalog_id) == ("10 Year Old The Quinta Ruban", None)
+
+
+def test_part_of_the_bottler_name_is_not_the_brand(find_best_match):
+    create_bottling("MacPhail's", age_years=10)
+    match = find_best_match("QUIXWOOD", "SCOTCH WHISKY", "BOTTLED BY", "GORDON & MACPHAIL")
+    assert match.distillery == "Quixwood"

@@ -167,3 +167,8 @@ def test_garbled_date_beside_an_outturn_is_no_society_code(find_best_match):
 
 def test_fragment_of_whisky_is_no_part_of_a_bottler(find_best_match):
     assert find_best_match("BOWMORE", "12 YEARS OLD", "VHISKY", "Wat").bottler is None
+
+
+def test_misread_word_does_not_become_a_litre(find_best_match):
+    match = find_best_match("BOWMORE", "12 YEARS OLD", "ON CHILL LTERD NO COLOUR")
+    assert match.catalog_id == "bowmore-12-year-old"

@@ -182,3 +182,10 @@ def test_subtitle_is_given_as_the_bottling(glenrothes, find_best_match):
 def test_subtitle_or_motto_is_no_other_name(glenrothes, find_best_match, text):
     match = find_best_match("GLENROTHES", text, "12 YEARS OLD", "SCOTCH WHISKY")
     assert (match.catalog_id, match.confidence >= 0.8) == ("glenrothes-12-year-old", True)
+
+
+def test_partly_read_alias_does_not_outrank_a_sibling_name(find_best_match):
+    for name in ("Islay Barley", "Scottish Barley"):
+        create_bottling("Port Charlotte", expression=name, aliases=[f"Heavily Peated {name}"])
+    match = find_best_match("PORT CHARLOTTE", "ISLAY BARLEY", "SCOTCH WHISKY", "HEAVILY PEATED")
+    assert match.expression == "Islay Barley"

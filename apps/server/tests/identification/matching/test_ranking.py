@@ -111,3 +111,7 @@ def test_match_beside_an_unexplained_name_is_not_high(find_best_match):
 
 def test_grape_of_a_cask_does_not_make_a_whisky_wine(find_best_match):
     assert find_best_match("BOWMORE", "12", "FROM SAUVIGNON CASKS").distillery == "Bowmore"
+
+
+def test_match_whose_age_was_not_read_asks_for_a_further_pass(scan_label):
+    assert not scan_label("GLENMORANGIE", "THE QUINTA RUBAN", "WHISKY").is_decisive
