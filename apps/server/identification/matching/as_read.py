@@ -1,43 +1,30 @@
 """Describes a whisky from its label alone, for when the catalog does not list it."""
 
-import math
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
-from catalog.attributes.age import NUMBER_WORDS
 from catalog.models import STANDARD_VOLUME_ML
 from identification.matching.index.entry import BrandEntry, Entry
 from identification.matching.label.display import format_words
 from identification.matching.label.label import Label
-from identification.matching.label.layout import is_adjacent
-from identification.matching.label.lines import Line, Word
+from identification.matching.label.lines import Word
 from identification.matching.label.numbers import Number, compute_ages_from_dates
-from identification.matching.label.spelling import MIN_CORRECTION_QUALITY
-from identification.matching.vocabulary import (
-    BOILERPLATE_WORDS,
-    CASK_TYPE_WORDS,
-    FREQUENT_WORDS,
-    HEADING_WORDS,
-    KNOWN_WORDS,
-    REGION_WORDS,
+from identification.matching.name_lines import (
+    rate_lines,
+    select_expression_words,
+    select_name_words,
+    trim_line,
 )
-from identification.matching.words import is_number, split_name
+from identification.matching.vocabulary import (
+    CASK_TYPE_WORDS,
+    KNOWN_WORDS,
+)
+from identification.matching.words import split_name
 
 MIN_NUMBER_STRENGTH = 0.3
 MAX_AGE_COUNT = 2
-MIN_UNKNOWN_WORD_CONFIDENCE = 0.95
-MAX_FRAGMENT_LENGTH = 3
-MAX_UNKNOWN_WORD_ODDITY = 0.6
 MIN_LINE_SALIENCE = 0.2
 MIN_ADDITIONAL_SALIENCE = 0.55
-# Further lines join the expression if they reach this share of the first line's salience.
-MIN_SALIENCE_SHARE = 0.45
-# A line that continues a selected one, in lettering of similar height, needs less salience.
-CONTINUATION_FACTOR = 0.5
-MIN_TITLE_HEIGHT_RATIO = 0.7
-MAX_SHORT_NAME_WORD_COUNT = 3
-MAX_EXPRESSION_LINE_COUNT = 3
-MAX_EXPRESSION_WORD_COUNT = 7
 
 
 @dataclass(frozen=True, slots=True)
@@ -68,7 +55,7 @@ def read_bottlings(
     named_words |= _find_name_words(label, (known_name, *(bottler.spellings if bottler else ())))
     # Where these already identify the bottle, small print adds only noise to its name.
     min_salience = MIN_ADDITIONAL_SALIENCE if bottler or known_name else MIN_LINE_SALIENCE
-    expression_words = _select_expression_words(label, named_words, min_salience)
+    expression_words = select_expression_words(label, named_words, min_salience)
     vintages = _select_numbers(facts.vintages, brand)
     entry = Entry(
         brand=brand,
@@ -109,12 +96,12 @@ def read_unlisted_brand(label: Label) -> list[AsRead]:
     bottler_words = set(label.bottler.evidence.words) if label.bottler else set()
     lines = [
         line
-        for line in _rate_lines(label, bottler_words)
+        for line in rate_lines(label, bottler_words)
         if any(word.text not in KNOWN_WORDS for word in line.words)
     ]
     if not lines:
         return []
-    words = _select_name_words(label, max(lines, key=lambda line: line.prominence), bottler_words)
+    words = select_name_words(label, max(lines, key=lambda line: line.prominence), bottler_words)
     for reading in label.brands:
         if reading.evidence.quality > 0.6 and find_brand_words(label, reading.brand) >= {*words}:
             return []
@@ -154,67 +141,6 @@ def _select_numbers(numbers: list[Number], brand: BrandEntry) -> list[int]:
     ]
 
 
-def _select_expression_words(
-    label: Label, named_words: set[Word], min_salience: float
-) -> tuple[Word, ...]:
-    """Return the words of the most name-like lines, in reading order."""
-    age_words = {
-        word for age in label.facts.ages for word in age.line.words if word.text in NUMBER_WORDS
-    }
-    named_words = named_words | age_words
-    saliences = _rate_lines(label, named_words)
-    min_salience = max(min_salience, MIN_SALIENCE_SHARE * max(saliences.values(), default=0))
-    selected: dict[Line, tuple[Word, ...]] = {}
-    for line in sorted(saliences, key=lambda line: -saliences[line]):
-        garbled_words = {word for word in line.words if _is_garbled(label, word)}
-        words = _select_name_words(label, line, named_words | garbled_words)
-        previous_texts = [word.text for words in selected.values() for word in words]
-        is_repeated = any(word.text in "".join(previous_texts) for word in words[:1])
-        is_continuation = any(_is_same_title(line, other) for other in selected)
-        if (
-            saliences[line] >= min_salience * (CONTINUATION_FACTOR if is_continuation else 1)
-            and not is_repeated
-            and (is_continuation or not HEADING_WORDS.issuperset(word.text for word in words))
-            and len(selected) < MAX_EXPRESSION_LINE_COUNT
-            and len(previous_texts) + len(words) <= MAX_EXPRESSION_WORD_COUNT
-        ):
-            selected[line] = words
-    return tuple(word for line in label.text.lines for word in selected.get(line, ()))
-
-
-def _is_same_title(line: Line, other: Line) -> bool:
-    heights = (line.box.height, other.box.height)
-    return is_adjacent(line.box, other.box) and min(heights) >= MIN_TITLE_HEIGHT_RATIO * max(
-        heights
-    )
-
-
-def _is_garbled(label: Label, word: Word) -> bool:
-    if is_number(word.text) or word.quality == 1:
-        return False
-    if len(word.spelling.source) <= MAX_FRAGMENT_LENGTH:
-        return len(word.line.words) == 1
-    if word.quality >= MIN_CORRECTION_QUALITY:
-        return False
-    is_odd = label.text.lexicon.rate_oddity(word.text) > MAX_UNKNOWN_WORD_ODDITY
-    return is_odd or word.line.box.confidence < MIN_UNKNOWN_WORD_CONFIDENCE
-
-
-def _rate_lines(label: Label, named_words: set[Word]) -> dict[Line, float]:
-    """Return each line's salience, to which a long line's many words add little."""
-    saliences: dict[Line, float] = {}
-    for word, salience in label.saliences.items():
-        if word not in named_words and not _is_heading(word.line, named_words):
-            saliences[word.line] = math.hypot(saliences.get(word.line, 0), salience)
-    return saliences
-
-
-def _is_heading(line: Line, named_words: set[Word]) -> bool:
-    return ":" in line.text or HEADING_WORDS.issuperset(
-        word.text for word in line.words if word not in named_words and not is_number(word.text)
-    )
-
-
 def _read_release(label: Label) -> str:
     attributes = label.facts.attributes
     if cask_number := attributes.smws_code or attributes.cask_number:
@@ -225,33 +151,8 @@ def _read_release(label: Label) -> str:
 def _read_cask(label: Label) -> str:
     """Return a line such as "Refill Sherry Butt" if every word of it is legible."""
     for line in label.text.lines:
-        words = _trim_line(line, set())
+        words = trim_line(line, set())
         texts = {word.text for word in words}
         if 1 < len(words) <= 5 and texts & CASK_TYPE_WORDS and all(w.quality == 1 for w in words):
             return format_words(words)
     return ""
-
-
-def _select_name_words(label: Label, line: Line, named_words: set[Word]) -> tuple[Word, ...]:
-    """Keep the boilerplate of a short name, such as "Full Proof" or "Distiller's Select"."""
-    words = tuple(word for word in line.words if word not in named_words)
-    texts = [word.text for word in words]
-    is_short_name = (
-        len(line.words) == len(words) <= MAX_SHORT_NAME_WORD_COUNT
-        and all(text.isascii() and text.isalpha() and len(text) > 1 for text in texts)
-        and FREQUENT_WORDS.isdisjoint(set(texts) - REGION_WORDS)
-    )
-    if is_short_name or label.text.lexicon.is_shared_expression(texts):
-        return words
-    return _trim_line(line, named_words)
-
-
-def _trim_line(line: Line, named_words: set[Word]) -> tuple[Word, ...]:
-    """Return the line from its first to its last word that can be part of a name."""
-    words = [word for word in line.words if word not in named_words and word.text.isascii()]
-    indexes = [
-        index
-        for index, word in enumerate(words)
-        if word.text not in BOILERPLATE_WORDS and not is_number(word.text) and len(word.text) > 1
-    ]
-    return tuple(words[indexes[0] : indexes[-1] + 1]) if indexes else ()

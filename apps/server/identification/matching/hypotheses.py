@@ -16,10 +16,10 @@ from identification.matching.features.candidate import create_candidate
 from identification.matching.features.reading import rate_reading
 from identification.matching.features.siblings import Sibling, compare_siblings, is_core_bottling
 from identification.matching.index.entry import Entry
+from identification.matching.label.brands import BrandReading
 from identification.matching.label.label import Label
 from identification.matching.label.label_text import SCATTERED_NAME_FACTOR
 from identification.matching.label.lines import Word
-from identification.matching.label.names import BrandReading
 from identification.matching.log_linear import Features
 from identification.matching.words import is_distinctive_name, split_name
 

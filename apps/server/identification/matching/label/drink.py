@@ -4,9 +4,9 @@ import re
 from enum import Enum, auto
 
 from catalog.drink_type import find_other_drink
+from identification.matching.label.brands import BrandReading
 from identification.matching.label.label_text import LabelText
 from identification.matching.label.lines import Line, Word
-from identification.matching.label.names import BrandReading
 from identification.matching.vocabulary import OTHER_DRINK_WORDS, WHISKY_PHRASES, WHISKY_WORDS
 
 # These reject a label that also says whisky, as a barrel-aged gin or a whisky liqueur does.

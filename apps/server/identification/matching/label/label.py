@@ -5,16 +5,12 @@ from functools import cached_property
 
 from identification.matching.index.catalog_index import CatalogIndex
 from identification.matching.index.entry import BrandEntry
+from identification.matching.label.bottlers import BottlerReading, read_bottler
+from identification.matching.label.brands import BrandReading, read_brands
 from identification.matching.label.drink import Drink, classify_drink, rate_whisky
 from identification.matching.label.facts import LabelFacts, read_facts
 from identification.matching.label.label_text import LabelText
 from identification.matching.label.lines import Word
-from identification.matching.label.names import (
-    BottlerReading,
-    BrandReading,
-    read_bottler,
-    read_brands,
-)
 from identification.matching.label.origin import PHRASES_BY_COUNTRY, PHRASES_BY_REGION, read_origins
 from identification.matching.label.salience import compute_saliences
 from identification.matching.vocabulary import BRANDS_BY_OWNER

@@ -6,10 +6,10 @@ from collections import Counter
 from pathlib import Path
 from statistics import median
 
+from identification.matching.label.brands import BrandReading
 from identification.matching.label.label_text import LabelText
 from identification.matching.label.layout import is_adjacent
 from identification.matching.label.lines import Line, Word
-from identification.matching.label.names import BrandReading
 from identification.matching.label.numbers import has_age_keyword
 from identification.matching.log_linear import Features, compute_score, read_weights
 from identification.matching.vocabulary import (
