@@ -7,8 +7,8 @@ from dataclasses import dataclass
 
 RECOGNIZER_PIXEL_COST = 4.2
 RECOGNIZER_CALL_COST = 9_000
-# A search runs only if this budget remains after it, enough to read about three lines.
-MIN_READING_BUDGET = 100_000
+# A search runs only if this budget remains after it, enough to read two or three lines.
+MIN_READING_BUDGET = 80_000
 
 
 @dataclass(frozen=True)
@@ -39,8 +39,8 @@ class ReadingPass:
 
 PASSES = (
     ReadingPass(
-        searches=(Search(None, 180_000, 1.07), Search(1.0, 140_000, 1.15)),
-        cost_budget=640_000,
+        searches=(Search(None, 180_000, 1.07), Search(1.0, 120_000, 1.15)),
+        cost_budget=570_000,
         input_height=32,
         stroke_pitch=14,
         final_confidence=0.93,
