@@ -26,7 +26,7 @@ PROMINENT_SALIENCE = 0.5
 # Together these identify a bottling, so its reading does not depend on an unconfirmed name.
 INDEPENDENT_BOTTLING_FEATURES = ("as_read_bottler", "as_read_age", "as_read_vintage")
 MIN_COMPLETENESS = 0.9
-DECISIVE_CONFIDENCE = 0.6
+DECISIVE_CONFIDENCE = 0.5
 # Without a whisky word, the catalog's names must make a whisky at least this probable.
 MIN_WHISKY_PROBABILITY = 0.8
 MIN_OFFERED_PROBABILITY = 0.01
