@@ -1,6 +1,7 @@
 import pytest
 
 from catalog.resolution import BottlingResolver, SkipReason, Status
+from tests.factories import create_bottling
 
 
 def assert_match(resolution, expected_id):
@@ -200,3 +201,9 @@ def test_contradicting_abv_column_prevents_the_match(catalog):
     resolution = BottlingResolver(can_create=False).resolve_title("ARDBEG 10YR", abv=57.1)
 
     assert resolution.reason == SkipReason.NOT_IN_CATALOG
+
+
+def test_title_may_include_the_subtitle(db):
+    bottling = create_bottling("Glenrothes", age_years=12, subtitle="Soleo Collection")
+    resolution = BottlingResolver().resolve_title("Glenrothes 12 Year Old Soleo Collection")
+    assert_match(resolution, bottling.id)
