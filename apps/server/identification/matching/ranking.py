@@ -67,7 +67,7 @@ def rank_hypotheses(
 
 
 def _limit_confidence(hypothesis: Hypothesis, probability: float) -> float:
-    """A guess from the brand alone is Low. A match with a doubtful name is not High."""
+    """A guess from a word or two is Low. A match with a doubtful name is not High."""
     features = hypothesis.features
     if features.get("guess_from_sparse_text", 0) >= MIN_SPARSENESS:
         return min(probability, MAX_GUESS_CONFIDENCE)
