@@ -15,10 +15,7 @@ from identification.matching.name_lines import (
     select_name_words,
     trim_line,
 )
-from identification.matching.vocabulary import (
-    CASK_TYPE_WORDS,
-    KNOWN_WORDS,
-)
+from identification.matching.vocabulary import CASK_TYPE_WORDS, KNOWN_WORDS
 from identification.matching.words import split_name
 
 MIN_NUMBER_STRENGTH = 0.3

@@ -25,7 +25,6 @@ from identification.matching.words import is_distinctive_name, split_name
 
 COMPARISONS = (
     expression.compare_expression,
-    expression.compare_subtitle,
     expression.compare_grain,
     expression.compare_flavoring,
     expression.rate_unexplained_text,
@@ -108,9 +107,9 @@ def _create_unlisted_hypotheses(
     yield Hypothesis(
         None, features | {"unknown_bottling": 1, "sparse_text": 1 - label.completeness}
     )
-    siblings = [entry for entry in entries if entry.brand is brand]
     if reading.evidence.quality < MIN_AS_READ_BRAND_QUALITY:
         return
+    siblings = [entry for entry in entries if entry.brand is brand]
     for as_read in read_bottlings(label, brand, _find_listed_expression(label, siblings)):
         listings = [entry for entry in siblings if _is_listed_as(as_read, entry)]
         if not listings or (label.has_cask_details and any(map(is_core_bottling, listings))):
@@ -139,7 +138,9 @@ def _select_distinct_brands(label: Label) -> list[BrandReading]:
     """Return the strongest brand and its close rivals, unless they only reuse its words."""
     # A Ledaig label also names its distillery, Tobermory.
     parent_names = {
-        r.brand.parent_name for r in label.brands if r.evidence.quality >= MIN_CHILD_QUALITY
+        reading.brand.parent_name
+        for reading in label.brands
+        if reading.evidence.quality >= MIN_CHILD_QUALITY
     }
     readings = [reading for reading in label.brands if reading.brand.name not in parent_names]
     brands: list[BrandReading] = []

@@ -89,8 +89,8 @@ def _is_decisive(label: Label, match: Match) -> bool:
         # Every further line can add a vintage, a bottler or a word to the reading.
         return False
     # An age that was not read is worth another pass, unless the rest of the name is High.
-    is_age_a_guess = match.age_years and not get_strength(label.facts.ages, match.age_years)
-    return match.confidence >= (HIGH_CONFIDENCE if is_age_a_guess else DECISIVE_CONFIDENCE)
+    is_age_unread = match.age_years and not get_strength(label.facts.ages, match.age_years)
+    return match.confidence >= (HIGH_CONFIDENCE if is_age_unread else DECISIVE_CONFIDENCE)
 
 
 def _compute_probabilities(

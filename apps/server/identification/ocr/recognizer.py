@@ -47,9 +47,6 @@ class TextRecognizer:
     ) -> Reading:
         """Read the line scaled to `width` and `height`, by default to its own proportions."""
         strip = box.crop_image(photo, width or _compute_input_width(box), height)
-        return Reading(box, *self._read_strip(strip))
-
-    def _read_strip(self, strip: BgrImage) -> tuple[str, float]:
         probabilities = run_model(self._session, strip, mean=127.5, deviation=127.5)
 
         # Greedy CTC decoding: the best class of each frame, without repeats and blanks.
@@ -57,7 +54,7 @@ class TextRecognizer:
         frames = np.flatnonzero((indexes != BLANK_INDEX) & (np.diff(indexes, prepend=-1) != 0))
         text = "".join(self._characters[index] for index in indexes[frames]).strip()
         confidence = float(probabilities[frames, indexes[frames]].mean()) if text else 0.0
-        return text, confidence
+        return Reading(box, text, confidence)
 
 
 def choose_input_width(

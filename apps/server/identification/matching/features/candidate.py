@@ -27,15 +27,20 @@ class Candidate:
     label: Label
     entry: Entry
     expression: ExpressionReading
+    subtitle_quality: float
     explained_words: set[Word]
     """The label's words that one of the entry's names accounts for."""
 
 
 def create_candidate(label: Label, entry: Entry, brand_words: set[Word]) -> Candidate:
+    subtitle_qualities = {
+        part: label.text.find_name(part).quality for part in entry.subtitle.split(",")
+    }
     names = (
         entry.expression,
         *entry.aliases,
-        *_find_subtitle_parts(label, entry),
+        # A subtitle's words are mostly common ones, so they only count together.
+        *(part for part, quality in subtitle_qualities.items() if quality >= MIN_SUBTITLE_QUALITY),
         entry.edition,
         entry.bottler,
         entry.cask,
@@ -46,16 +51,7 @@ def create_candidate(label: Label, entry: Entry, brand_words: set[Word]) -> Cand
     expression = read_expression(label, entry)
     if brand_words.issuperset(expression.evidence.words):
         expression = ExpressionReading()
-    return Candidate(label, entry, expression, explained_words)
-
-
-def _find_subtitle_parts(label: Label, entry: Entry) -> list[str]:
-    """A subtitle's words are mostly common ones, so they only count together."""
-    return [
-        part
-        for part in entry.subtitle.split(",")
-        if label.text.find_name(part).quality >= MIN_SUBTITLE_QUALITY
-    ]
+    return Candidate(label, entry, expression, max(subtitle_qualities.values()), explained_words)
 
 
 def read_expression(label: Label, entry: Entry) -> ExpressionReading:

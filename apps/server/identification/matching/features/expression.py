@@ -18,6 +18,7 @@ def compare_expression(candidate: Candidate) -> Features:
     features = {
         "expression_read": weight * evidence.quality,
         "expression_prominence": weight * evidence.quality * evidence.prominence,
+        "subtitle_read": candidate.subtitle_quality**2,
         "expression_phrase": evidence.quality * (evidence.is_phrase and len(words) > 1),
     }
     if not (entry.bottler or label.get_brand_reading(entry.brand.name)):
@@ -36,13 +37,6 @@ def compare_expression(candidate: Candidate) -> Features:
     return features
 
 
-def compare_subtitle(candidate: Candidate) -> Features:
-    qualities = [
-        candidate.label.text.find_name(part).quality for part in candidate.entry.subtitle.split(",")
-    ]
-    return {"subtitle_read": max(qualities) ** 2}
-
-
 def rate_unexplained_text(candidate: Candidate) -> Features:
     """Rate the name-like words that the entry does not account for."""
     unexplained = {
@@ -50,9 +44,9 @@ def rate_unexplained_text(candidate: Candidate) -> Features:
         for word, salience in candidate.label.saliences.items()
         if word not in candidate.explained_words
     }
-    saliences = {
-        word.text: unexplained[word] for word in sorted(unexplained, key=unexplained.__getitem__)
-    }
+    saliences: dict[str, float] = {}
+    for word, salience in unexplained.items():
+        saliences[word.text] = max(salience, saliences.get(word.text, 0))
     total = sum(salience**2 for salience in saliences.values())
     largest = max(saliences.values(), default=0)
     get_weight = candidate.label.text.lexicon.get_weight

@@ -28,7 +28,9 @@ def compare_siblings(siblings: Sequence[Sibling]) -> Iterator[Features]:
     for sibling in siblings:
         editions_by_release[get_release(sibling.candidate.entry)].append(sibling)
     named = [sibling for sibling in siblings if sibling.candidate.expression.evidence.is_phrase]
-    aged_expressions = {s.candidate.entry.expression for s in siblings if "age_equal" in s.features}
+    aged_expressions = {
+        candidate.entry.expression for candidate, features in siblings if "age_equal" in features
+    }
     standard_names = {
         name for sibling in siblings for name in _list_standard_names(sibling.candidate.entry)
     }

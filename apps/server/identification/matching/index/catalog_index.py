@@ -11,7 +11,7 @@ from numpy.typing import NDArray
 
 from catalog.attributes.bottler import BOTTLER_COLUMNS
 from catalog.data_files import DATA_DIRECTORY, read_data_rows
-from catalog.models import Bottling, Brand
+from catalog.models import IMPORTED_PRIOR, Bottling, Brand
 from identification.matching.index.entry import BottlerEntry, BrandEntry, Entry
 from identification.matching.index.lexicon import Lexicon
 from identification.matching.index.postings import Postings
@@ -19,8 +19,6 @@ from identification.matching.words import split_name
 
 _TEXT_FIELDS = ("id", "expression", "aliases", "bottler", "edition", "cask", "subtitle")
 _NUMBER_FIELDS = ("brand_id", "age_years", "vintage", "abv", "volume_ml", "prior")
-# Imported bottlings have this prior. Statistics ignore them, so an import does not shift rankings.
-_RAREST_PRIOR = 1
 _COUNT_RATIO_PER_PRIOR = 4.0
 
 Texts = tuple[str, str, tuple[str, ...], str, str, str, str]
@@ -75,10 +73,11 @@ def build_index(version: int) -> CatalogIndex:
     priors = numbers["prior"].astype(np.int8)
     rows_by_word, word_counts = _collect_rows_by_word(texts)
 
+    # Statistics ignore the rarest bottlings, so that an import does not shift rankings.
     brand_counts = {}
     for word, word_rows in rows_by_word.items():
         rows = np.asarray(word_rows)
-        brand_counts[word] = len(set(brand_indexes[rows[priors[rows] > _RAREST_PRIOR]].tolist()))
+        brand_counts[word] = len(set(brand_indexes[rows[priors[rows] > IMPORTED_PRIOR]].tolist()))
     spellings = [entry.spellings for entry in brands] + [entry.spellings for entry in bottlers]
 
     return CatalogIndex(
@@ -111,7 +110,7 @@ def _find_shared_expressions(
 ) -> list[tuple[str, ...]]:
     uses = {
         (split_name(texts[row][1]), brand_indexes[row])
-        for row in np.flatnonzero(priors > _RAREST_PRIOR).tolist()
+        for row in np.flatnonzero(priors > IMPORTED_PRIOR).tolist()
     }
     brand_counts = Counter(words for words, _ in uses if words)
     return [words for words, brand_count in brand_counts.items() if brand_count > 1]
@@ -121,7 +120,7 @@ def _compute_shares_of_brand(
     brand_indexes: NDArray[np.int32], priors: NDArray[np.int8]
 ) -> NDArray[np.float32]:
     counts = np.power(_COUNT_RATIO_PER_PRIOR, priors)
-    totals = np.bincount(brand_indexes, counts * (priors > _RAREST_PRIOR))
+    totals = np.bincount(brand_indexes, counts * (priors > IMPORTED_PRIOR))
     return (counts / np.maximum(totals[brand_indexes], counts)).astype(np.float32)
 
 

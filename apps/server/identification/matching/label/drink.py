@@ -35,18 +35,17 @@ def classify_drink(text: LabelText, whisky_strength: float, brand: BrandReading 
     if whisky_strength >= MIN_WHISKY_STRENGTH:
         return Drink.WHISKY
     has_other_word = any(_spell_word(word) in OTHER_DRINK_WORDS for word in text.words)
+    has_low_strength = _has_low_strength(text)
     if brand and brand.strength >= MIN_BRAND_STRENGTH:
         # Under a whisky brand, a drink in small print is the type of its cask.
         min_prominence = MIN_PROMINENCE_RATIO * brand.evidence.prominence
         is_prominent = any(prominence >= min_prominence for prominence in drinks.values())
         has_cask_word = any(word.text.startswith(_CASK_WORD_STEMS) for word in text.words)
-        is_doubtful = (
-            is_prominent or (has_other_word and not has_cask_word) or _has_low_strength(text)
-        )
+        is_doubtful = is_prominent or (has_other_word and not has_cask_word) or has_low_strength
         return Drink.PERHAPS_OTHER if is_doubtful else Drink.UNSTATED
     if drinks or has_other_word:
         return Drink.OTHER
-    return Drink.PERHAPS_OTHER if _has_low_strength(text) else Drink.UNSTATED
+    return Drink.PERHAPS_OTHER if has_low_strength else Drink.UNSTATED
 
 
 def rate_whisky(text: LabelText) -> float:
